@@ -1,0 +1,43 @@
+import { z } from 'zod';
+import { LANGUAGES, roleForm, settlementForm } from './account';
+import { cleaningForm } from './cleaning';
+import type { SyncError } from './feeds/syncError';
+import { day, id } from './fields';
+import { MAX_LINKS_PER_CALL, photoTarget } from './photo';
+import { SLOTS } from './place';
+import { PUSH_PLATFORMS } from './ports';
+import { MAX_STEPS_PER_CALL, type Run, runStep } from './run';
+
+export const FUNCTIONS_REGION = 'asia-northeast3';
+
+const token = z.string().min(1).max(1000);
+
+/** What the app may ask of the server. */
+export const CALLABLE_INPUTS = {
+  addRole: roleForm.safeExtend({ language: z.enum(LANGUAGES) }),
+  registerPushToken: z.object({ token, platform: z.enum(PUSH_PLATFORMS) }),
+  releasePushToken: z.object({ token }),
+  saveSettlementAccount: settlementForm,
+  requestDeletion: z.object({ confirmed: z.literal(true) }),
+  syncNow: z.object({ accommodationId: id }),
+  unlinkFeed: z.object({ accommodationId: id }),
+  addCleaning: cleaningForm,
+  reassignCleaning: z.object({ cleaningId: id, managerId: id }),
+  cancelCleaning: z.object({ cleaningId: id }),
+  answerRequest: z.object({ cleaningId: id, date: day, answer: z.enum(['accept', 'decline']) }),
+  recordRun: z.object({ cleaningId: id, date: day, steps: z.array(runStep).min(1).max(MAX_STEPS_PER_CALL) }),
+  uploadPhoto: z.object({ photoId: id, target: photoTarget, base64: z.string() }),
+  photoLinks: z.object({ photoIds: z.array(id).min(1).max(MAX_LINKS_PER_CALL) }),
+  chooseApplicant: z.object({ postingId: id, managerId: id, accommodationId: id, slot: z.enum(SLOTS) }),
+};
+
+interface Results {
+  syncNow: { error: SyncError | null };
+  recordRun: Run;
+  /** Links by photo id, without the photos that the caller may not see. */
+  photoLinks: Record<string, string>;
+}
+
+export type CallableName = keyof typeof CALLABLE_INPUTS;
+export type CallableInput<Name extends CallableName> = z.output<(typeof CALLABLE_INPUTS)[Name]>;
+export type CallableResult<Name extends CallableName> = Name extends keyof Results ? Results[Name] : void;

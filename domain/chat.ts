@@ -1,0 +1,58 @@
+import type { Cleaning } from './cleaning';
+import { present, unique } from './collections';
+import type { Schedule } from './schedule';
+import type { Day, Instant } from './time';
+
+export const MAX_MESSAGE_LENGTH = 2000;
+
+/** The part of a thread that follows from the schedule. */
+export interface ThreadHead {
+  id: string;
+  accommodationId: string;
+  cleaningId: string | null;
+  placeName: string;
+  date: Day | null;
+  memberIds: string[];
+}
+
+export interface Thread extends ThreadHead {
+  /** Absent until someone writes. */
+  lastMessage?: Pick<Message, 'senderId' | 'text' | 'sentAt'>;
+  /** When it got a manager or a message. A thread without it is not listed. */
+  activeAt?: Instant;
+}
+
+export interface Message {
+  id: string;
+  senderId: string;
+  senderName: string;
+  text: string | null;
+  photoId: string | null;
+  sentAt: Instant;
+}
+
+export function placeThread({ place, managerNames }: Schedule): ThreadHead {
+  const managerIds = present([place.dedicatedManagerId, place.backupManagerId]).filter((id) =>
+    managerNames.has(id),
+  );
+  return {
+    id: place.id,
+    accommodationId: place.id,
+    cleaningId: null,
+    placeName: place.name,
+    date: null,
+    memberIds: unique([place.hostId, ...managerIds]),
+  };
+}
+
+export const cleaningThread = (cleaning: Cleaning): ThreadHead => ({
+  id: cleaningThreadId(cleaning),
+  accommodationId: cleaning.accommodationId,
+  cleaningId: cleaning.id,
+  placeName: cleaning.placeName ?? '',
+  date: cleaning.date,
+  memberIds: unique(present([cleaning.hostId, cleaning.managerId])),
+});
+
+/** Clients choose the ids of places and manual cleanings; the underscore keeps either from naming the other's thread. */
+export const cleaningThreadId = ({ accommodationId, id }: Cleaning): string => `${accommodationId}_${id}`;

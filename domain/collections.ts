@@ -1,0 +1,16 @@
+export const unique = <T>(items: readonly T[]): T[] => [...new Set(items)];
+
+export const present = <T>(items: readonly (T | null | undefined)[]): T[] =>
+  items.filter((item) => item !== null && item !== undefined);
+
+/** Groups keep the order in which their first item appears. */
+export function groupBy<T, Key>(items: readonly T[], keyOf: (item: T) => Key): Map<Key, [T, ...T[]]> {
+  const groups = new Map<Key, [T, ...T[]]>();
+  for (const item of items) {
+    const key = keyOf(item);
+    const group = groups.get(key);
+    if (group) group.push(item);
+    else groups.set(key, [item]);
+  }
+  return groups;
+}

@@ -1,0 +1,65 @@
+import type { Day } from '../time';
+
+export interface Stay {
+  /** Empty where the feed gives none. */
+  uid: string;
+  checkIn: Day;
+  checkOut: Day;
+}
+
+export interface Calendar {
+  stays: Stay[];
+  joinsStays: boolean;
+}
+
+export interface Booking {
+  id: string;
+  accommodationId: string;
+  hostId: string;
+  externalUid: string;
+  checkIn: Day;
+  checkOut: Day;
+  cancelled: boolean;
+}
+
+type Likeness = (booking: Booking, stay: Stay, today: Day) => boolean;
+
+const sameCheckout: Likeness = (booking, stay) => booking.checkOut === stay.checkOut;
+
+const overlap: Likeness = (booking, stay) =>
+  booking.checkIn < stay.checkOut && stay.checkIn < booking.checkOut;
+
+// A UID that passes between a finished stay and other nights has been reused, and must not move a cleaning.
+const sameUid: Likeness = (booking, stay, today) =>
+  stay.uid !== '' &&
+  booking.externalUid === stay.uid &&
+  (booking.checkOut > today || overlap(booking, stay, today));
+
+const live =
+  (likeness: Likeness): Likeness =>
+  (booking, stay, today) =>
+    !booking.cancelled && likeness(booking, stay, today);
+
+/** Strongest first. The first keeps stays apart in feeds that give several of them one UID. */
+const LIKENESSES: Likeness[] = [
+  live((...pair) => sameUid(...pair) && sameCheckout(...pair)),
+  live(sameUid),
+  live(sameCheckout),
+  live(overlap),
+  sameUid,
+  sameCheckout,
+];
+
+/** Pairs each known booking with the stay that it has become, if any. */
+export function matchStays(bookings: Booking[], stays: Stay[], today: Day): Map<Booking, Stay> {
+  const pairs = new Map<Booking, Stay>();
+  const free = [...stays];
+  for (const alike of LIKENESSES) {
+    for (const booking of bookings.filter((candidate) => !pairs.has(candidate))) {
+      const index = free.findIndex((stay) => alike(booking, stay, today));
+      const [stay] = index < 0 ? [] : free.splice(index, 1);
+      if (stay) pairs.set(booking, stay);
+    }
+  }
+  return pairs;
+}

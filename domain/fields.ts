@@ -1,0 +1,53 @@
+import { z } from 'zod';
+
+export const MAX_FEE = 1_000_000;
+
+/** Why an input was rejected. Schemas carry these as their messages and the app translates them. */
+export const FIELD_ERRORS = [
+  'required',
+  'too_long',
+  'fee_format',
+  'fee_range',
+  'quantity',
+  'date',
+  'time',
+  'window_order',
+  'date_order',
+  'email',
+  'password_length',
+  'feed_url',
+  'account_number',
+  'too_many',
+] as const;
+export type FieldError = (typeof FIELD_ERRORS)[number];
+
+/** A schema's error option. A limit travels with its code, as in `too_long:60`. */
+export const because = (error: FieldError, limit?: number): { error: string } => ({
+  error: limit === undefined ? error : `${error}:${limit}`,
+});
+
+/** Ids hold no underscore, so that ids joined by one can be taken apart again. */
+export const id = z.string(because('required')).regex(/^[A-Za-z0-9-]{1,64}$/, because('required'));
+
+export const optionalText = (max: number): z.ZodString =>
+  z.string().trim().max(max, because('too_long', max));
+
+export const requiredText = (max: number): z.ZodString => optionalText(max).min(1, because('required'));
+
+export const day = z.iso.date(because('date'));
+
+export const timeOfDay = z.iso.time({ precision: -1, ...because('time') });
+
+/** Full-width digits, as some keyboards type them, become plain ones. */
+export const typed = z.string().normalize('NFKC').trim();
+
+/** Won as people type it: `40000`, `40,000`, `₩40,000`, `40 000원`. `40.000` and `4,00` are ambiguous. */
+export const feeText = typed
+  .min(1, because('required'))
+  .regex(/^(₩|KRW)?\s*(\d+|\d{1,3}([, ]\d{3})+)\s*(원|won|KRW)?$/i, because('fee_format'))
+  .transform((text) => Number(text.replace(/\D/g, '')))
+  .pipe(z.number(because('fee_range')).max(MAX_FEE, because('fee_range')));
+
+export const MAX_QUANTITY = 999;
+
+export const quantityText = typed.regex(/^\d{1,3}$/, because('quantity', MAX_QUANTITY)).transform(Number);

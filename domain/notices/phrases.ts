@@ -1,0 +1,71 @@
+import type { Language } from '../account';
+
+const en = {
+  deletedPlace: 'Deleted place',
+  deletedManager: 'a former manager',
+  titles: {
+    tomorrow: 'Cleaning tomorrow',
+    today: 'Cleaning today',
+    reminder: 'Cleaning reminder',
+    request: 'Cleaning request',
+    short_notice: 'Short-notice cleaning',
+    unassigned: 'Cleaning needs a manager',
+    moved: 'Cleaning moved',
+    cancelled: 'Cleaning cancelled',
+    taken_off: 'No longer your cleaning',
+    started: 'Cleaning started',
+    finished: 'Cleaning finished',
+    chosen: 'You were chosen',
+  },
+  confirmedWith: (name: string): string => `Confirmed with ${name}.`,
+  awaiting: (name: string): string => `Still awaiting an answer from ${name}. You can reassign it.`,
+  nobody: 'Nobody is assigned. Choose a manager.',
+  waiting: 'It will be requested when its turn comes.',
+  youConfirmed: 'You are confirmed for it.',
+  pleaseAnswer: 'Please accept or decline.',
+  movedFrom: (day: string): string => `Moved from ${day}.`,
+  bookingChanged: 'The calendar no longer has this checkout.',
+  noNeedToGo: 'You do not need to go.',
+  startedBy: (name: string): string => `Started by ${name}.`,
+  reportReady: 'The report is ready.',
+  chosen: (place: string): string => `You are now a manager of ${place}. Its requests will come to you.`,
+  joined_stays: (day: string): string => `Does a guest still leave on ${day}? If so, add a cleaning.`,
+  guest_arrived: (): string => 'The guest had already arrived, so the place may still need a cleaning.',
+};
+
+export type Phrases = typeof en;
+
+const ko: Phrases = {
+  deletedPlace: '삭제된 숙소',
+  deletedManager: '탈퇴한 매니저',
+  titles: {
+    tomorrow: '내일 청소가 있어요',
+    today: '오늘 청소가 있어요',
+    reminder: '청소 알림',
+    request: '청소 요청',
+    short_notice: '급한 청소가 생겼어요',
+    unassigned: '매니저가 필요한 청소',
+    moved: '청소 날짜 변경',
+    cancelled: '청소 취소',
+    taken_off: '청소 배정 해제',
+    started: '청소 시작',
+    finished: '청소 완료',
+    chosen: '매니저로 선정되었어요',
+  },
+  confirmedWith: (name) => `${name} 님으로 확정되었어요.`,
+  awaiting: (name) => `${name} 님의 응답을 기다리고 있어요. 다른 매니저로 바꿀 수 있어요.`,
+  nobody: '배정된 매니저가 없어요. 매니저를 선택해 주세요.',
+  waiting: '차례가 되면 요청을 보내요.',
+  youConfirmed: '수락하신 청소예요.',
+  pleaseAnswer: '수락 또는 거절해 주세요.',
+  movedFrom: (day) => `${day}에서 변경되었어요.`,
+  bookingChanged: '캘린더에서 이 체크아웃이 사라졌어요.',
+  noNeedToGo: '방문하지 않으셔도 돼요.',
+  startedBy: (name) => `${name} 님이 청소를 시작했어요.`,
+  reportReady: '보고서가 준비되었어요.',
+  chosen: (place) => `${place}의 매니저가 되었어요. 이제 청소 요청을 받게 돼요.`,
+  joined_stays: (day) => `${day}에 퇴실하는 게스트가 여전히 있나요? 있다면 청소를 추가해 주세요.`,
+  guest_arrived: () => '게스트가 이미 입실한 뒤라 청소가 필요할 수 있어요.',
+};
+
+export const PHRASES: Record<Language, Phrases> = { en, ko };

@@ -1,0 +1,39 @@
+/** Every reason for which the server turns a request down. The app has a sentence for each. */
+export const REFUSAL_REASONS = [
+  'signed_out',
+  'account_deleted',
+  'wrong_role',
+  'not_yours',
+  'invalid_input',
+  'cancelled',
+  'moved',
+  'reassigned',
+  'request_expired',
+  'already_accepted',
+  'already_started',
+  'not_accepted',
+  'not_started',
+  'already_done',
+  'past_date',
+  'archived',
+  'no_feed',
+  'manager_unavailable',
+  'too_early',
+  'needs_before_photo',
+  'needs_after_photo',
+  'needs_answers',
+  'too_many_photos',
+  'photo_missing',
+  'photo_broken',
+  'photo_too_large',
+  'posting_closed',
+] as const;
+export type RefusalReason = (typeof REFUSAL_REASONS)[number];
+
+/** A request that was understood and turned down. Sending it again unchanged will not help. */
+export class Refusal extends Error {
+  constructor(readonly reason: RefusalReason) {
+    super(reason);
+    this.name = 'Refusal';
+  }
+}
