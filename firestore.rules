@@ -1,0 +1,223 @@
+rules_version = '2';
+
+// A client writes only documents that it owns, and only the listed fields. Whatever has no rule here is the server's.
+service cloud.firestore {
+  match /databases/{database}/documents {
+    function pathOf(name, id) {
+      return /databases/$(database)/documents/$(name)/$(id);
+    }
+    function stored(name, id) {
+      return get(pathOf(name, id)).data;
+    }
+    function me() {
+      return request.auth.uid;
+    }
+    // A token outlives its disabled account by up to an hour, so every rule asks the user document.
+    function isActive() {
+      return request.auth != null && stored('users', me()).deletionRequestedAt == null;
+    }
+    function hasRole(role) {
+      return isActive() && role in stored('users', me()).roles;
+    }
+    function isMe(userId) {
+      return request.auth != null && userId == me() && isActive();
+    }
+    function isHostOf(placeId) {
+      return isMe(stored('accommodations', placeId).hostId);
+    }
+    function worksAt(place) {
+      return isActive()
+        && (me() in [place.dedicatedManagerId, place.backupManagerId] || me() in stored('schedules', place.id).managerIds);
+    }
+    function isPartyTo(document) {
+      return isMe(document.hostId) || isMe(document.managerId);
+    }
+    function mayEnter(placeId) {
+      let changedAt = exists(pathOf('accessInfo', placeId)) ? stored('accessInfo', placeId).changedAt.toMillis() : 0;
+      return isActive() && changedAt <= stored('schedules', placeId).access.readers[me()];
+    }
+
+    function incoming() {
+      return request.resource.data;
+    }
+    function hasExactly(id, fields) {
+      return incoming().id == id && incoming().keys().toSet() == fields.concat(['id']).toSet();
+    }
+    function changesOnly(fields) {
+      return incoming().diff(resource.data).affectedKeys().hasOnly(fields);
+    }
+    function isText(value, min, max) {
+      return value is string && value.size() >= min && value.size() <= max;
+    }
+    function isCount(value, max) {
+      return value is int && value >= 0 && value <= max;
+    }
+    function isFee(value) {
+      return isCount(value, 1000000);
+    }
+    function isId(value) {
+      return value is string && value.matches('[A-Za-z0-9-]{1,64}');
+    }
+    function isDay(value) {
+      return value is string && value.matches('[0-9]{4}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])');
+    }
+    function isIdList(value, max) {
+      return value is list && value.size() <= max
+        && (value.size() == 0
+          || (value.join(',').matches('[A-Za-z0-9-]{1,64}(,[A-Za-z0-9-]{1,64})*') && value.join(',').split(',') == value));
+    }
+
+    match /users/{userId} {
+      allow get: if request.auth != null && userId == me() && (resource == null || resource.data.deletionRequestedAt == null);
+      allow update: if isMe(userId)
+        && changesOnly(['displayName', 'language', 'notify'])
+        && isText(incoming().displayName, 1, 40)
+        && incoming().language in ['en', 'ko']
+        && incoming().notify.size() == 3
+        && incoming().notify.day_before is bool && incoming().notify.day_of is bool && incoming().notify.other is bool;
+    }
+
+    match /managerProfiles/{userId} {
+      allow get: if isMe(userId);
+      allow read: if hasRole('host') && resource.data.hidden == false;
+      allow update: if isMe(userId)
+        && changesOnly(['name', 'nameKey', 'bio', 'areas', 'photoId', 'portfolioIds'])
+        && isText(incoming().name, 1, 40) && isText(incoming().nameKey, 1, 80) && isText(incoming().bio, 0, 1000)
+        && isIdList(incoming().areas, 10) && incoming().areas.size() > 0
+        && (incoming().photoId == null || isId(incoming().photoId))
+        && isIdList(incoming().portfolioIds, 12);
+    }
+
+    match /settlementAccounts/{userId} {
+      allow get: if isMe(userId);
+    }
+
+    match /accommodations/{placeId} {
+      function hostFields() {
+        return ['name', 'region', 'feeAmount', 'dedicatedManagerId', 'backupManagerId', 'archived'];
+      }
+      function isValidPlace(place) {
+        return isText(place.name, 1, 60) && isId(place.region) && isFee(place.feeAmount) && place.archived is bool
+          && (place.dedicatedManagerId == null || isId(place.dedicatedManagerId))
+          && (place.backupManagerId == null || isId(place.backupManagerId));
+      }
+      function mayReadLists() {
+        return isHostOf(placeId) || worksAt(stored('accommodations', placeId));
+      }
+
+      allow read: if isMe(resource.data.hostId);
+      allow get: if worksAt(resource.data);
+      allow create: if hasRole('host') && incoming().hostId == me() && isId(placeId) && isValidPlace(incoming())
+        && hasExactly(placeId, hostFields().concat(['hostId', 'syncStatus', 'syncError', 'lastSyncAt', 'syncDigest', 'emptySince']))
+        && incoming().syncStatus == 'none'
+        && [incoming().syncError, incoming().lastSyncAt, incoming().syncDigest, incoming().emptySince].hasOnly([null]);
+      allow update: if isMe(resource.data.hostId) && changesOnly(hostFields()) && isValidPlace(incoming());
+
+      match /checklist/{itemId} {
+        allow read: if mayReadLists();
+        allow delete: if isHostOf(placeId);
+        allow create, update: if isHostOf(placeId) && isId(itemId) && hasExactly(itemId, ['zone', 'label', 'order'])
+          && isText(incoming().zone, 1, 40) && isText(incoming().label, 1, 120) && isCount(incoming().order, 199);
+      }
+
+      match /supplies/{itemId} {
+        allow read: if mayReadLists();
+        allow delete: if isHostOf(placeId);
+        allow create, update: if isHostOf(placeId) && isId(itemId) && hasExactly(itemId, ['name', 'minQty', 'order'])
+          && isText(incoming().name, 1, 60) && isCount(incoming().minQty, 999) && isCount(incoming().order, 99);
+      }
+    }
+
+    // Unlinking cancels cleanings too, so it goes through the server.
+    match /feeds/{placeId} {
+      allow get: if isHostOf(placeId);
+      allow create, update: if isHostOf(placeId) && hasExactly(placeId, ['url'])
+        && isText(incoming().url, 1, 2000) && incoming().url.matches('(?i)https?://\\S+');
+    }
+
+    match /accessInfo/{placeId} {
+      allow get: if isHostOf(placeId) || mayEnter(placeId);
+      allow create, update: if isHostOf(placeId) && hasExactly(placeId, ['address', 'doorCode', 'instructions', 'changedAt'])
+        && isText(incoming().address, 0, 200) && isText(incoming().doorCode, 0, 40) && isText(incoming().instructions, 0, 2000)
+        && incoming().changedAt == request.time;
+    }
+
+    match /manuals/{placeId} {
+      allow get: if isHostOf(placeId) || mayEnter(placeId);
+      allow create, update: if isHostOf(placeId) && hasExactly(placeId, ['text']) && isText(incoming().text, 0, 20000);
+    }
+
+    match /bookings/{bookingId} {
+      allow read: if isMe(resource.data.hostId);
+    }
+
+    match /cleanings/{cleaningId} {
+      allow read: if isPartyTo(resource.data);
+    }
+
+    match /runs/{cleaningId} {
+      allow get: if isPartyTo(stored('cleanings', cleaningId));
+    }
+
+    // Of the outbox, only reminders can be read.
+    match /outbox/{entryId} {
+      allow get: if entryId.matches('[^_]+_day_(before|of)') && isPartyTo(stored('cleanings', entryId.split('_')[0]));
+    }
+
+    match /inbox/{rowId} {
+      allow read: if isMe(resource.data.userId);
+      allow update: if isMe(resource.data.userId) && changesOnly(['openedAt'])
+        && resource.data.openedAt == null && isCount(incoming().openedAt, 9999999999999);
+    }
+
+    match /threads/{threadId} {
+      function isMember() {
+        return isActive() && me() in stored('threads', threadId).memberIds;
+      }
+
+      allow read: if isActive() && me() in resource.data.memberIds;
+
+      match /messages/{messageId} {
+        allow read: if isMember();
+        allow create: if isMember() && hasExactly(messageId, ['senderId', 'senderName', 'text', 'photoId', 'sentAt'])
+          && incoming().senderId == me() && incoming().senderName == stored('users', me()).displayName
+          && incoming().sentAt == request.time
+          && ((isText(incoming().text, 1, 2000) && incoming().photoId == null) || (incoming().text == null && isId(incoming().photoId)));
+      }
+    }
+
+    match /outsideCleanings/{id} {
+      function isValidOutside() {
+        return hasExactly(id, ['managerId', 'date', 'placeText', 'fee']) && incoming().managerId == me()
+          && isDay(incoming().date) && isText(incoming().placeText, 1, 100) && isFee(incoming().fee);
+      }
+
+      allow read, delete: if isMe(resource.data.managerId);
+      allow create: if hasRole('manager') && isValidOutside();
+      allow update: if isMe(resource.data.managerId) && isValidOutside();
+    }
+
+    match /jobPostings/{postingId} {
+      allow read: if hasRole('manager') || isMe(resource.data.hostId);
+      allow create: if hasRole('host') && isId(postingId)
+        && hasExactly(postingId, ['hostId', 'region', 'startDate', 'endDate', 'fee', 'description', 'status', 'createdAt'])
+        && incoming().hostId == me() && incoming().status == 'open' && incoming().createdAt is int
+        && isId(incoming().region) && isFee(incoming().fee) && isText(incoming().description, 1, 2000)
+        && isDay(incoming().startDate) && isDay(incoming().endDate) && incoming().startDate <= incoming().endDate;
+      allow update: if isMe(resource.data.hostId) && changesOnly(['status'])
+        && resource.data.status == 'open' && incoming().status in ['open', 'closed'];
+    }
+
+    match /applications/{applicationId} {
+      function isOpenToMe(posting) {
+        return posting.status == 'open' && posting.hostId == incoming().hostId && posting.hostId != me();
+      }
+
+      allow read: if isPartyTo(resource.data);
+      allow create: if hasRole('manager') && applicationId == incoming().postingId + '_' + me()
+        && hasExactly(applicationId, ['postingId', 'hostId', 'managerId', 'status', 'message', 'createdAt'])
+        && incoming().managerId == me() && incoming().status == 'pending' && incoming().createdAt is int
+        && isText(incoming().message, 0, 500) && isOpenToMe(stored('jobPostings', incoming().postingId));
+    }
+  }
+}

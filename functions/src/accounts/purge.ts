@@ -1,0 +1,125 @@
+import { FieldPath, FieldValue, type Query, type QueryDocumentSnapshot } from 'firebase-admin/firestore';
+import pMap from 'p-map';
+import type { Cleaning } from '@domain/cleaning';
+import type { Photo } from '@domain/photo';
+import { DAY } from '@domain/time';
+import { deleteAll, updateAll } from '../data/bulk';
+import { each, read, table } from '../data/collections';
+import { removePhoto } from '../media/remove';
+import type { Services } from '../services';
+import { withdraw } from './deletion';
+
+// By then the user's tokens have run out, and no reminder that names them is still being sent.
+const WAIT = DAY;
+
+async function forEach<T>(
+  query: Query<T>,
+  act: (doc: QueryDocumentSnapshot<T>) => Promise<unknown>,
+): Promise<void> {
+  await pMap(each(query), act, { concurrency: 8 });
+}
+
+const removePhotos = (services: Services, field: string, value: string): Promise<void> =>
+  forEach(table(services.db, 'photos').where(field, '==', value), (photo) =>
+    removePhoto(services, photo.data()),
+  );
+
+async function removeCleaning(services: Services, { id }: Cleaning): Promise<void> {
+  const { db } = services;
+  await removePhotos(services, 'target.cleaningId', id);
+  await db.batch().delete(table(db, 'runs').doc(id)).delete(table(db, 'cleanings').doc(id)).commit();
+}
+
+async function purgeHost(services: Services, userId: string): Promise<void> {
+  const { db } = services;
+  await forEach(table(db, 'accommodations').where('hostId', '==', userId), async (place) => {
+    await forEach(table(db, 'threads').where('accommodationId', '==', place.id), async (thread) => {
+      await removePhotos(services, 'target.threadId', thread.id);
+      await deleteAll(thread.ref.collection('messages'));
+      await thread.ref.delete();
+    });
+    for (const name of ['checklist', 'supplies']) await deleteAll(place.ref.collection(name));
+    const batch = db.batch();
+    for (const name of ['feeds', 'accessInfo', 'manuals', 'schedules', 'accommodations'] as const) {
+      batch.delete(table(db, name).doc(place.id));
+    }
+    await batch.commit();
+  });
+  for (const name of ['bookings', 'applications', 'jobPostings'] as const) {
+    await deleteAll(table(db, name).where('hostId', '==', userId));
+  }
+  await updateAll(table(db, 'inbox').where('subject.hostId', '==', userId), {
+    'subject.hostId': null,
+    'subject.placeName': null,
+  });
+  await forEach(table(db, 'cleanings').where('hostId', '==', userId), (doc) => {
+    const cleaning = doc.data();
+    const isEarnedByAnother = cleaning.status === 'done' && ![null, userId].includes(cleaning.managerId);
+    return isEarnedByAnother
+      ? doc.ref.update({ hostId: null, hostName: null, placeName: null, note: '' })
+      : removeCleaning(services, cleaning);
+  });
+}
+
+async function isInReport({ db }: Services, { id, target }: Photo): Promise<boolean> {
+  const run = 'cleaningId' in target ? await read(db, 'runs', target.cleaningId) : undefined;
+  return Boolean(run?.finishedAt && run.photos.some((photo) => photo.id === id));
+}
+
+async function purgeManager(services: Services, userId: string): Promise<void> {
+  const { db } = services;
+  await forEach(table(db, 'cleanings').where('managerId', '==', userId), (doc) =>
+    doc.data().hostId
+      ? doc.ref.update({ managerId: null, managerName: null })
+      : removeCleaning(services, doc.data()),
+  );
+  await updateAll(table(db, 'inbox').where('subject.cleaning.managerId', '==', userId), {
+    'subject.cleaning.managerId': null,
+    'subject.cleaning.managerName': null,
+  });
+  const [served, reader] = [
+    new FieldPath('access', 'served', userId),
+    new FieldPath('access', 'readers', userId),
+  ];
+  await forEach(table(db, 'schedules').orderBy(served), ({ ref }) =>
+    ref.update(served, FieldValue.delete(), reader, FieldValue.delete()),
+  );
+  for (const name of ['outsideCleanings', 'applications'] as const) {
+    await deleteAll(table(db, name).where('managerId', '==', userId));
+  }
+}
+
+/** Whatever leads to other data goes after that data, and the user document last of all, so a rerun finds the rest. */
+async function purge(services: Services, userId: string): Promise<void> {
+  const { db, auth } = services;
+  await withdraw(services, userId);
+  await deleteAll(table(db, 'inbox').where('userId', '==', userId));
+  await purgeHost(services, userId);
+  await purgeManager(services, userId);
+
+  await forEach(table(db, 'photos').where('ownerId', '==', userId), async (doc) =>
+    (await isInReport(services, doc.data()))
+      ? doc.ref.update({ ownerId: null })
+      : removePhoto(services, doc.data()),
+  );
+  const threads = table(db, 'threads');
+  await deleteAll(db.collectionGroup('messages').where('senderId', '==', userId));
+  await updateAll(threads.where('lastMessage.senderId', '==', userId), { lastMessage: FieldValue.delete() });
+  await updateAll(threads.where('memberIds', 'array-contains', userId), {
+    memberIds: FieldValue.arrayRemove(userId),
+  });
+  await deleteAll(table(db, 'outbox').where('people', 'array-contains', userId));
+
+  const { errors } = await auth.deleteUsers([userId]);
+  if (errors[0]) throw new Error(errors[0].error.message);
+  const batch = db.batch();
+  for (const name of ['managerProfiles', 'settlementAccounts', 'settlementSecrets', 'users'] as const) {
+    batch.delete(table(db, name).doc(userId));
+  }
+  await batch.commit();
+}
+
+export async function purgeAccounts(services: Services): Promise<void> {
+  const due = table(services.db, 'users').where('deletionRequestedAt', '<=', services.clock.now() - WAIT);
+  await pMap(each(due), ({ id }) => purge(services, id), { concurrency: 1, stopOnError: false });
+}
