@@ -29,10 +29,11 @@ export interface User {
 export const MAX_AREAS = 10;
 export const MAX_PORTFOLIO_PHOTOS = 12;
 
-export const personName = requiredText(40);
+const personName = requiredText(40);
 
-export const profileForm = z.object({
-  name: personName,
+export const nameForm = z.object({ name: personName });
+
+export const profileForm = nameForm.extend({
   bio: optionalText(1000),
   areas: z.array(region).min(1, because('required')).max(MAX_AREAS, because('too_many', MAX_AREAS)),
   photoId: id.nullable(),

@@ -10,12 +10,13 @@ import { MAX_STEPS_PER_CALL, type Run, runStep } from './run';
 
 export const FUNCTIONS_REGION = 'asia-northeast3';
 
+const language = z.enum(LANGUAGES);
 const token = z.string().min(1).max(1000);
 
 /** What the app may ask of the server. */
 export const CALLABLE_INPUTS = {
-  addRole: roleForm.safeExtend({ language: z.enum(LANGUAGES) }),
-  registerPushToken: z.object({ token, platform: z.enum(PUSH_PLATFORMS) }),
+  addRole: roleForm.safeExtend({ language }),
+  registerPushToken: z.object({ token, platform: z.enum(PUSH_PLATFORMS), language }),
   releasePushToken: z.object({ token }),
   saveSettlementAccount: settlementForm,
   requestDeletion: z.object({ confirmed: z.literal(true) }),

@@ -1,9 +1,10 @@
 import type { Cleaning } from './cleaning';
 import { present, unique } from './collections';
+import { requiredText } from './fields';
 import type { Schedule } from './schedule';
 import type { Day, Instant } from './time';
 
-export const MAX_MESSAGE_LENGTH = 2000;
+export const messageText = requiredText(2000);
 
 /** The part of a thread that follows from the schedule. */
 export interface ThreadHead {

@@ -4,7 +4,6 @@ import type { SyncError } from './feeds/syncError';
 import { region } from './regions';
 import type { Instant } from './time';
 
-export const MAX_BULK_ROWS = 100;
 export const MAX_CHECKLIST_ITEMS = 200;
 export const MAX_SUPPLIES = 100;
 
@@ -22,7 +21,7 @@ const placeRow = z.object({
 export type PlaceRow = z.output<typeof placeRow>;
 
 export const placesForm = z.object({
-  rows: z.array(placeRow).max(MAX_BULK_ROWS, because('too_many', MAX_BULK_ROWS)),
+  rows: z.array(placeRow),
 });
 
 /** The fields of an accommodation that only the server changes. */

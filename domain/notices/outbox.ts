@@ -25,18 +25,19 @@ export const isReminder = (kind: NoticeKind): kind is ReminderKind =>
 export const switchFor = (kind: NoticeKind): NoticeSwitch => (isReminder(kind) ? kind : 'other');
 
 /** All that a notice may say about a cleaning. The note stays out, because hosts put door codes in it. */
-export type CleaningFacts = Pick<
-  Cleaning,
-  | 'id'
-  | 'date'
-  | 'windowStart'
-  | 'windowEnd'
-  | 'status'
-  | 'unassignedReason'
-  | 'managerId'
-  | 'managerName'
-  | 'requestedAt'
->;
+const FACTS = [
+  'id',
+  'accommodationId',
+  'date',
+  'windowStart',
+  'windowEnd',
+  'status',
+  'unassignedReason',
+  'managerId',
+  'managerName',
+  'requestedAt',
+] as const;
+export type CleaningFacts = Pick<Cleaning, (typeof FACTS)[number]>;
 
 export interface Subject {
   hostId: string | null;
@@ -96,27 +97,13 @@ export interface InboxRow extends Recipient {
   openedAt: Instant | null;
 }
 
-export function subjectOf(cleaning: Cleaning): Subject {
-  const { id, date, windowStart, windowEnd, status, unassignedReason, managerId, managerName, requestedAt } =
-    cleaning;
-  return {
-    hostId: cleaning.hostId,
-    placeName: cleaning.placeName,
-    cleaning: {
-      id,
-      date,
-      windowStart,
-      windowEnd,
-      status,
-      unassignedReason,
-      managerId,
-      managerName,
-      requestedAt,
-    },
-    movedFrom: null,
-    doubt: null,
-  };
-}
+export const subjectOf = (cleaning: Cleaning): Subject => ({
+  hostId: cleaning.hostId,
+  placeName: cleaning.placeName,
+  cleaning: Object.fromEntries(FACTS.map((fact) => [fact, cleaning[fact]])) as CleaningFacts,
+  movedFrom: null,
+  doubt: null,
+});
 
 /** An outbox entry with the inbox rows that must be saved in the same commit. */
 export interface Notice {

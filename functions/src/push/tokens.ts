@@ -14,13 +14,17 @@ export function clearToken({ db }: Services, userId: string, token: string): Pro
   });
 }
 
-/** A phone speaks for one account, so its token is taken from whoever had it. */
-export const registerPushToken: Handler<'registerPushToken'> = ({ db }, caller, { token, platform }) =>
+/** A phone speaks for one account, so its token is taken from whoever had it. Pushes follow that phone's language. */
+export const registerPushToken: Handler<'registerPushToken'> = (
+  { db },
+  caller,
+  { token, platform, language },
+) =>
   db.runTransaction(async (transaction) => {
     const users = table(db, 'users');
     const { docs } = await transaction.get(users.where('pushToken', '==', token));
     for (const other of docs.filter(({ id }) => id !== caller.id)) transaction.update(other.ref, NO_TOKEN);
-    transaction.update(users.doc(caller.id), { pushToken: token, pushPlatform: platform });
+    transaction.update(users.doc(caller.id), { pushToken: token, pushPlatform: platform, language });
   });
 
 export const releasePushToken: Handler<'releasePushToken'> = (services, caller, { token }) =>

@@ -1,0 +1,38 @@
+import { registerRootComponent } from 'expo';
+import { connectFirebase } from '@/api/firebase';
+import { provideServices } from '@/config/services';
+import { appSettings, readSettings } from '@/config/settings';
+import { createDevicePush } from '@/features/push/device';
+import { createOpenIdSignIn } from '@/features/session/openId';
+import { App } from './App';
+
+// Expo puts a variable's value into the bundle only where its whole name is written out.
+const settings = readSettings(appSettings, {
+  EXPO_PUBLIC_FIREBASE_API_KEY: process.env.EXPO_PUBLIC_FIREBASE_API_KEY,
+  EXPO_PUBLIC_FIREBASE_PROJECT_ID: process.env.EXPO_PUBLIC_FIREBASE_PROJECT_ID,
+  EXPO_PUBLIC_FIREBASE_APP_ID: process.env.EXPO_PUBLIC_FIREBASE_APP_ID,
+  EXPO_PUBLIC_SOCIAL_NAME: process.env.EXPO_PUBLIC_SOCIAL_NAME,
+  EXPO_PUBLIC_SOCIAL_PROVIDER_ID: process.env.EXPO_PUBLIC_SOCIAL_PROVIDER_ID,
+  EXPO_PUBLIC_SOCIAL_ISSUER: process.env.EXPO_PUBLIC_SOCIAL_ISSUER,
+  EXPO_PUBLIC_SOCIAL_CLIENT_ID: process.env.EXPO_PUBLIC_SOCIAL_CLIENT_ID,
+  EXPO_PUBLIC_SOCIAL_REDIRECT_URI: process.env.EXPO_PUBLIC_SOCIAL_REDIRECT_URI,
+});
+
+provideServices({
+  firebase: connectFirebase({
+    apiKey: settings.EXPO_PUBLIC_FIREBASE_API_KEY,
+    projectId: settings.EXPO_PUBLIC_FIREBASE_PROJECT_ID,
+    appId: settings.EXPO_PUBLIC_FIREBASE_APP_ID,
+  }),
+  clock: Date,
+  push: createDevicePush(),
+  social: createOpenIdSignIn({
+    name: settings.EXPO_PUBLIC_SOCIAL_NAME,
+    providerId: settings.EXPO_PUBLIC_SOCIAL_PROVIDER_ID,
+    issuer: settings.EXPO_PUBLIC_SOCIAL_ISSUER,
+    clientId: settings.EXPO_PUBLIC_SOCIAL_CLIENT_ID,
+    redirectUri: settings.EXPO_PUBLIC_SOCIAL_REDIRECT_URI,
+  }),
+});
+
+registerRootComponent(App);

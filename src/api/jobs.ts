@@ -1,0 +1,65 @@
+import { type Application, applicationId, type JobPosting, type PostingFields } from '@domain/jobs';
+import type { Day, Instant } from '@domain/time';
+import { services } from '@/config/services';
+import type { Source } from '@/store/live';
+import { currentUser } from '@/store/session';
+import { documentSource, listSource, ref, write } from './firestore';
+
+export const postingSource = (postingId: string): Source<JobPosting | null> =>
+  documentSource('jobPostings', postingId);
+
+export const ownPostingsSource = (hostId: string, max: number): Source<JobPosting[]> =>
+  listSource('jobPostings', { filters: [['hostId', '==', hostId]], order: ['createdAt', 'desc'], max });
+
+export const boardSource = (areas: string[], today: Day, max: number): Source<JobPosting[]> =>
+  listSource('jobPostings', {
+    filters: [
+      ['status', '==', 'open'],
+      ['region', 'in', areas],
+      ['endDate', '>=', today],
+    ],
+    order: ['endDate'],
+    max,
+  });
+
+/** A posting's applications as one party may read them: all for its host, their own for a manager. */
+export const applicationsSource = (
+  postingId: string,
+  party: 'hostId' | 'managerId',
+  userId: string,
+): Source<Application[]> =>
+  listSource('applications', {
+    filters: [
+      ['postingId', '==', postingId],
+      [party, '==', userId],
+    ],
+  });
+
+export const ownApplicationsSource = (managerId: string, max: number): Source<Application[]> =>
+  listSource('applications', {
+    filters: [['managerId', '==', managerId]],
+    order: ['createdAt', 'desc'],
+    max,
+  });
+
+export function createPosting(fields: PostingFields, createdAt: Instant): Promise<void> {
+  const posting: JobPosting = { ...fields, hostId: currentUser().id, status: 'open', createdAt };
+  return write((batch) => batch.set(ref('jobPostings', posting.id), posting));
+}
+
+export const closePosting = (postingId: string): Promise<void> =>
+  write((batch) => batch.update(ref('jobPostings', postingId), { status: 'closed' }));
+
+export function applyTo({ id: postingId, hostId }: JobPosting, message: string): Promise<void> {
+  const managerId = currentUser().id;
+  const application: Application = {
+    id: applicationId(postingId, managerId),
+    postingId,
+    hostId,
+    managerId,
+    status: 'pending',
+    message,
+    createdAt: services().clock.now(),
+  };
+  return write((batch) => batch.set(ref('applications', application.id), application));
+}

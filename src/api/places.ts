@@ -1,0 +1,86 @@
+import { serverTimestamp } from 'firebase/firestore';
+import {
+  type AccessInfo,
+  type Accommodation,
+  type ChecklistItem,
+  type Feed,
+  type Manual,
+  NEVER_SYNCED,
+  type PlaceRow,
+  type SupplyItem,
+} from '@domain/place';
+import type { Source } from '@/store/live';
+import { currentUser } from '@/store/session';
+import { documentSource, listSource, mapSource, pathSource, ref, write } from './firestore';
+
+export const placesSource = (hostId: string): Source<Accommodation[]> =>
+  mapSource(listSource('accommodations', { filters: [['hostId', '==', hostId]] }), (places) =>
+    places.sort(
+      (a, b) =>
+        Number(a.archived) - Number(b.archived) || a.name.localeCompare(b.name, undefined, { numeric: true }),
+    ),
+  );
+
+export const feedSource = (placeId: string): Source<Feed | null> => documentSource('feeds', placeId);
+
+export const accessSource = (placeId: string): Source<AccessInfo> =>
+  mapSource(documentSource('accessInfo', placeId), (stored) => ({
+    address: stored?.address ?? '',
+    doorCode: stored?.doorCode ?? '',
+    instructions: stored?.instructions ?? '',
+  }));
+
+export const manualSource = (placeId: string): Source<Manual> =>
+  mapSource(documentSource('manuals', placeId), (stored) => ({ text: stored?.text ?? '' }));
+
+interface Lists {
+  checklist: ChecklistItem;
+  supplies: SupplyItem;
+}
+
+const listPath = (placeId: string, list: keyof Lists): string => `accommodations/${placeId}/${list}`;
+
+export const placeListSource = <List extends keyof Lists>(
+  placeId: string,
+  list: List,
+): Source<Lists[List][]> => pathSource(listPath(placeId, list), { order: ['order'] });
+
+/** Of a known place only the edited fields are written, so that a change made elsewhere meanwhile is kept. */
+export function savePlaces(rows: PlaceRow[], known: PlaceRow[]): Promise<void> {
+  return write((batch) => {
+    for (const row of rows) {
+      const target = ref('accommodations', row.id);
+      const before: Record<string, unknown> | undefined = known.find(({ id }) => id === row.id);
+      const edited = Object.entries(row).filter(([field, value]) => value !== before?.[field]);
+      if (!before) batch.set(target, { ...row, ...NEVER_SYNCED, hostId: currentUser().id, archived: false });
+      else if (edited.length > 0) batch.update(target, Object.fromEntries(edited));
+    }
+  });
+}
+
+export const setArchived = (placeId: string, archived: boolean): Promise<void> =>
+  write((batch) => batch.update(ref('accommodations', placeId), { archived }));
+
+export const saveFeed = (feed: Feed): Promise<void> =>
+  write((batch) => batch.set(ref('feeds', feed.id), feed));
+
+export const saveAccess = (id: string, access: AccessInfo): Promise<void> =>
+  write((batch) => batch.set(ref('accessInfo', id), { id, ...access, changedAt: serverTimestamp() }));
+
+export const saveManual = (id: string, manual: Manual): Promise<void> =>
+  write((batch) => batch.set(ref('manuals', id), { id, ...manual }));
+
+/** Replaces the `stored` items by `items`, in their order. */
+export function savePlaceList<List extends keyof Lists>(
+  placeId: string,
+  list: List,
+  items: (Omit<Lists[List], 'order'> & { id: string })[],
+  stored: Lists[List][],
+): Promise<void> {
+  const path = listPath(placeId, list);
+  const keptIds = new Set(items.map(({ id }) => id));
+  return write((batch) => {
+    items.forEach((item, order) => batch.set(ref(path, item.id), { ...item, order }));
+    for (const { id } of stored.filter((item) => !keptIds.has(item.id))) batch.delete(ref(path, id));
+  });
+}

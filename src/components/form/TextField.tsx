@@ -1,0 +1,58 @@
+import type { ReactElement, Ref } from 'react';
+import { type FieldValues, useController } from 'react-hook-form';
+import { TextInput, type TextInputProps } from 'react-native';
+import { useColors } from '@/theme';
+import { type Bound, Field, useInputStyles } from './Field';
+
+interface InputProps extends TextInputProps {
+  label: string;
+  /** Leaves the label to screen readers, where the input's place says enough. */
+  bare?: boolean;
+  error?: string;
+  ref?: Ref<TextInput>;
+}
+
+export function Input({ label, bare, error, style, ...rest }: InputProps): ReactElement {
+  const styles = useInputStyles();
+  return (
+    <Field label={bare ? null : label} error={error}>
+      <TextInput
+        aria-label={label}
+        placeholderTextColor={useColors().muted}
+        style={[
+          styles.box,
+          styles.text,
+          rest.multiline && styles.tall,
+          error !== undefined && styles.invalid,
+          style,
+        ]}
+        {...rest}
+      />
+    </Field>
+  );
+}
+
+export function TextField<Values extends FieldValues, Output>({
+  control,
+  name,
+  ...rest
+}: Bound<Values, Output> & InputProps): ReactElement {
+  const {
+    field: { ref, value, onChange, onBlur },
+    fieldState,
+  } = useController({ control, name });
+  return (
+    <Input
+      ref={ref}
+      value={value}
+      onChangeText={onChange}
+      onBlur={onBlur}
+      error={fieldState.error?.message}
+      {...rest}
+    />
+  );
+}
+
+export const EXACT_TEXT = { autoCapitalize: 'none', autoCorrect: false } as const;
+export const FEE_INPUT = { inputMode: 'numeric', placeholder: '40,000' } as const;
+export const EMAIL_INPUT = { ...EXACT_TEXT, inputMode: 'email', autoComplete: 'email' } as const;

@@ -1,0 +1,44 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import type { Application, JobPosting } from '@domain/jobs';
+import { applicationsSource, postingSource } from '@/api/jobs';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Text } from '@/components/ui/Text';
+import { useLive } from '@/hooks/useLive';
+import { useMember } from '@/hooks/useMember';
+import { t } from '@/i18n';
+import { regionText } from '@/i18n/format';
+import { JobPill, PostingSummary } from './PostingSummary';
+
+/** An open posting as a manager sees it. */
+export function BoardCard({ posting }: { posting: JobPosting }): ReactElement {
+  const navigation = useNavigation();
+  const { user } = useMember();
+  const mine = useLive(applicationsSource(posting.id, 'managerId', user.id)).data;
+  const isOwn = posting.hostId === user.id;
+  return (
+    <Card label={regionText(posting.region)}>
+      <PostingSummary posting={posting} />
+      {mine?.[0] ? (
+        <JobPill status={mine[0].status} />
+      ) : (
+        <Button
+          label={t(isOwn ? 'jobs.ownPosting' : 'jobs.apply')}
+          disabled={isOwn || !mine}
+          onPress={() => navigation.navigate('Apply', { postingId: posting.id })}
+        />
+      )}
+    </Card>
+  );
+}
+
+export function ApplicationCard({ application }: { application: Application }): ReactElement {
+  const posting = useLive(postingSource(application.postingId)).data;
+  return (
+    <Card>
+      {posting ? <PostingSummary posting={posting} /> : <Text color="muted">{t('common.loading')}</Text>}
+      <JobPill status={posting?.status === 'closed' ? 'closed' : application.status} />
+    </Card>
+  );
+}

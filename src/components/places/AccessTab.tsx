@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import { accessForm, type AccessInfo, type Accommodation } from '@domain/place';
+import { accessSource, saveAccess } from '@/api/places';
+import { Submit } from '@/components/form/Submit';
+import { EXACT_TEXT, TextField } from '@/components/form/TextField';
+import { IconLine } from '@/components/ui/Icon';
+import { Loaded } from '@/components/ui/Loaded';
+import { Body } from '@/components/ui/Screen';
+import { useEditor } from '@/hooks/useEditor';
+import { useLive } from '@/hooks/useLive';
+import { t } from '@/i18n';
+
+function AccessForm({ placeId, stored }: { placeId: string; stored: AccessInfo }): ReactElement {
+  const form = useEditor(accessForm, stored, (access) => saveAccess(placeId, access), 'stay');
+  return (
+    <Body footer={<Submit form={form} />}>
+      <TextField control={form.control} name="address" label={t('access.address')} />
+      <TextField control={form.control} name="doorCode" label={t('access.doorCode')} {...EXACT_TEXT} />
+      <TextField control={form.control} name="instructions" label={t('access.instructions')} multiline />
+      <IconLine icon="lock-closed-outline" text={t('access.whoSees')} />
+    </Body>
+  );
+}
+
+export function AccessTab({ place }: { place: Accommodation }): ReactElement {
+  return (
+    <Loaded live={useLive(accessSource(place.id))}>
+      {(stored) => <AccessForm placeId={place.id} stored={stored} />}
+    </Loaded>
+  );
+}

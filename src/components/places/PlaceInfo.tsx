@@ -1,0 +1,62 @@
+import { type ReactElement, useState } from 'react';
+import type { Cleaning } from '@domain/cleaning';
+import { accessSource, manualSource } from '@/api/places';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Blank } from '@/components/ui/Blank';
+import { Column } from '@/components/ui/layout';
+import { Loaded } from '@/components/ui/Loaded';
+import { Body } from '@/components/ui/Screen';
+import { Sheet } from '@/components/ui/Sheet';
+import { Text } from '@/components/ui/Text';
+import { useLive } from '@/hooks/useLive';
+import { t } from '@/i18n';
+import { placeText } from '@/i18n/format';
+import { ManualView } from './ManualView';
+
+function Details({ placeId }: { placeId: string }): ReactElement {
+  const manual = useLive(manualSource(placeId)).data;
+  return (
+    <Loaded
+      live={useLive(accessSource(placeId))}
+      gone={<Blank icon="lock-closed-outline" title={t('access.endedTitle')} body={t('access.endedBody')} />}
+    >
+      {(access) => (
+        <Body>
+          <Card title={t('placeTab.access')}>
+            {(['address', 'doorCode', 'instructions'] as const).map((field) => (
+              <Column key={field} gap="none">
+                <Text variant="label" color="muted">
+                  {t(`access.${field}`)}
+                </Text>
+                <Text selectable variant={field === 'doorCode' && access.doorCode ? 'title' : 'body'}>
+                  {access[field] || t('places.notSet')}
+                </Text>
+              </Column>
+            ))}
+          </Card>
+          {manual && (
+            <Card title={t('placeTab.manual')}>
+              <ManualView text={manual.text || t('manual.none')} />
+            </Card>
+          )}
+        </Body>
+      )}
+    </Loaded>
+  );
+}
+
+/** A button that shows a manager the address, door code and manual over whatever they are doing. */
+export function PlaceInfo({ cleaning }: { cleaning: Cleaning }): ReactElement {
+  const [open, setOpen] = useState(false);
+  return (
+    <>
+      <Button look="soft" icon="key-outline" label={t('access.placeInfo')} onPress={() => setOpen(true)} />
+      {open && (
+        <Sheet tall title={placeText(cleaning)} onClose={() => setOpen(false)}>
+          <Details placeId={cleaning.accommodationId} />
+        </Sheet>
+      )}
+    </>
+  );
+}

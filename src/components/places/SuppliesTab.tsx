@@ -1,0 +1,90 @@
+import { randomUUID } from 'expo-crypto';
+import type { ReactElement } from 'react';
+import { useFieldArray } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+import { type Accommodation, MAX_SUPPLIES, suppliesForm, type SupplyItem } from '@domain/place';
+import { placeListSource, savePlaceList } from '@/api/places';
+import { Submit } from '@/components/form/Submit';
+import { TextField } from '@/components/form/TextField';
+import { Button, IconButton } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Blank } from '@/components/ui/Blank';
+import { Column, Row } from '@/components/ui/layout';
+import { Loaded } from '@/components/ui/Loaded';
+import { Body } from '@/components/ui/Screen';
+import { useEditor } from '@/hooks/useEditor';
+import { useLive } from '@/hooks/useLive';
+import { t } from '@/i18n';
+import { space } from '@/theme';
+
+function SuppliesForm({ placeId, stored }: { placeId: string; stored: SupplyItem[] }): ReactElement {
+  const initial = stored.map(({ id, name, minQty }) => ({ id, name, minQty: String(minQty) }));
+  const form = useEditor(
+    suppliesForm,
+    { supplies: initial },
+    ({ supplies }) => savePlaceList(placeId, 'supplies', supplies, stored),
+    'stay',
+  );
+  const { fields, append, remove } = useFieldArray({ control: form.control, name: 'supplies' });
+  const isFull = fields.length >= MAX_SUPPLIES;
+  return (
+    <Body footer={<Submit form={form} />}>
+      {fields.length === 0 && (
+        <Blank icon="cube-outline" title={t('supplies.empty')} body={t('supplies.emptyBody')} />
+      )}
+      {fields.map((supply, index) => {
+        const label = t('supplies.row', { number: index + 1 });
+        return (
+          <Card key={supply.id} label={label} style={styles.card}>
+            <Row top>
+              <Column fill>
+                <TextField
+                  control={form.control}
+                  name={`supplies.${index}.name`}
+                  label={t('supplies.name')}
+                />
+              </Column>
+              <View style={styles.quantity}>
+                <TextField
+                  control={form.control}
+                  name={`supplies.${index}.minQty`}
+                  label={t('supplies.minimum')}
+                  inputMode="numeric"
+                />
+              </View>
+              <View style={styles.remove}>
+                <IconButton
+                  icon="close"
+                  look="quiet"
+                  label={t('common.remove', { name: label })}
+                  onPress={() => remove(index)}
+                />
+              </View>
+            </Row>
+          </Card>
+        );
+      })}
+      <Button
+        look="soft"
+        icon="add"
+        label={isFull ? t('field.too_many', { limit: MAX_SUPPLIES }) : t('supplies.add')}
+        disabled={isFull}
+        onPress={() => append({ id: randomUUID(), name: '', minQty: '1' })}
+      />
+    </Body>
+  );
+}
+
+export function SuppliesTab({ place }: { place: Accommodation }): ReactElement {
+  return (
+    <Loaded live={useLive(placeListSource(place.id, 'supplies'))}>
+      {(stored) => <SuppliesForm placeId={place.id} stored={stored} />}
+    </Loaded>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingRight: 0 },
+  quantity: { width: 76 },
+  remove: { marginTop: space.lg, marginLeft: -space.sm },
+});

@@ -1,0 +1,62 @@
+import { randomUUID } from 'expo-crypto';
+import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import * as ImagePicker from 'expo-image-picker';
+import { fitLongEdge, MAX_ORIGINAL_BYTES } from '@domain/photo';
+import { call } from '@/api/call';
+import { LocalProblem } from '@/api/problems';
+import { t } from '@/i18n';
+import { confirm } from '@/store/prompts';
+import { photoFiles } from './files';
+
+export type PhotoOrigin = 'camera' | 'library';
+
+async function choose(origin: PhotoOrigin): Promise<ImagePicker.ImagePickerAsset | undefined> {
+  if (origin === 'camera') {
+    const { granted } = await ImagePicker.requestCameraPermissionsAsync();
+    if (granted) return (await ImagePicker.launchCameraAsync()).assets?.[0];
+    const offer = {
+      title: t('photos.cameraOffTitle'),
+      body: t('photos.cameraOffBody'),
+      action: t('photos.fromLibrary'),
+    };
+    if (!(await confirm(offer))) return undefined;
+  }
+  return (await ImagePicker.launchImageLibraryAsync()).assets?.[0];
+}
+
+/** Drawing the picture afresh turns it upright and leaves its metadata, location included, behind. */
+async function shrink(uri: string): Promise<string> {
+  const context = ImageManipulator.manipulate(uri);
+  const original = await context.renderAsync();
+  const resized = await context.resize(fitLongEdge(original)).renderAsync();
+  const { base64 } = await resized.saveAsync({ format: SaveFormat.JPEG, compress: 0.8, base64: true });
+  for (const held of [original, resized, context]) held.release();
+  if (!base64) throw new LocalProblem('photo_broken');
+  return base64;
+}
+
+/** A JPEG ready for upload, or null if the user backs out. */
+async function pick(origin: PhotoOrigin): Promise<{ photoId: string; base64: string } | null> {
+  try {
+    const asset = await choose(origin);
+    if (!asset) return null;
+    if ((asset.fileSize ?? 0) > MAX_ORIGINAL_BYTES) throw new LocalProblem('photo_too_large');
+    return { photoId: randomUUID(), base64: await shrink(asset.uri) };
+  } catch (error) {
+    throw error instanceof LocalProblem ? error : new LocalProblem('photo_broken');
+  }
+}
+
+/** Saves a photo on the phone for the queue to send, and returns its id. */
+export async function pickForQueue(origin: PhotoOrigin): Promise<string | null> {
+  const photo = await pick(origin);
+  if (photo) await photoFiles.write(photo.photoId, photo.base64);
+  return photo?.photoId ?? null;
+}
+
+/** Uploads a photo for the user's profile, and returns its id. */
+export async function pickForProfile(): Promise<string | null> {
+  const photo = await pick('library');
+  if (photo) await call('uploadPhoto', { ...photo, target: { kind: 'portfolio' } });
+  return photo?.photoId ?? null;
+}

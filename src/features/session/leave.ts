@@ -1,0 +1,37 @@
+import { endAuth } from '@/api/auth';
+import { call } from '@/api/call';
+import { eraseQueue, useQueue } from '@/features/offline/queue';
+import { releasePush } from '@/features/push/registration';
+import { t } from '@/i18n';
+import { confirm, toast } from '@/store/prompts';
+import { currentUser } from '@/store/session';
+
+async function leavePhone(userId: string): Promise<void> {
+  await releasePush();
+  await endAuth();
+  await eraseQueue(userId);
+}
+
+export async function signOut(): Promise<void> {
+  const { items, interrupted } = useQueue.getState();
+  const count = items.length + interrupted.length;
+  const warning = {
+    title: t('settings.unsentTitle'),
+    body: t('settings.unsentBody', { count }),
+    action: t('settings.signOutAnyway'),
+  };
+  if (count === 0 || (await confirm({ ...warning, destructive: true }))) await leavePhone(currentUser().id);
+}
+
+export async function deleteAccount(): Promise<void> {
+  const { id } = currentUser();
+  const question = {
+    title: t('settings.deleteTitle'),
+    body: t('settings.deleteBody'),
+    action: t('settings.deleteAction'),
+  };
+  if (!(await confirm({ ...question, destructive: true }))) return;
+  await call('requestDeletion', { confirmed: true });
+  await leavePhone(id);
+  toast(t('settings.deleted'));
+}

@@ -1,0 +1,78 @@
+import type { User } from '@domain/account';
+import { endAuth, watchAuth } from '@/api/auth';
+import { watchReachable } from '@/api/firestore';
+import { userSource } from '@/api/users';
+import type { Stop } from '@/config/services';
+import { keepForOffline, restoreKept } from '@/features/offline/kept';
+import { closeQueue, openQueue } from '@/features/offline/queue';
+import { replayQueue } from '@/features/offline/replay';
+import { load, removeAll, save } from '@/features/offline/storage';
+import { useConnection } from '@/store/connection';
+import { peek, resetLive, retain, useLiveStore } from '@/store/live';
+import { queryClient } from '@/store/queryClient';
+import { type Member, useSession } from '@/store/session';
+
+const MEMBER_KEY = 'member';
+
+function showUser(user: User | null): void {
+  const shown = useSession.getState().member?.role;
+  const role = user?.roles.find((held) => held === shown) ?? user?.roles[0];
+  useSession.setState(
+    user && role ? { stage: 'ready', member: { user, role } } : { stage: 'choosingRole', member: null },
+  );
+}
+
+/** Starts all that runs while one account is signed in. */
+async function enter(userId: string, remembered: Member | null): Promise<Stop> {
+  await Promise.all([openQueue(userId), restoreKept(userId)]);
+  if (remembered) useSession.setState({ stage: 'ready', member: remembered });
+
+  const source = userSource(userId);
+  const stops = [
+    useLiveStore.subscribe((now, before) => {
+      if (now[source.key] === before[source.key]) return;
+      const { data, error } = peek(source);
+      // The rules hide the user document once deletion has been requested, from this phone or another.
+      if (error === 'denied') void endAuth();
+      else if (data !== undefined) showUser(data);
+    }),
+    useSession.subscribe(({ member }) => member && void save(MEMBER_KEY, member)),
+    retain(source),
+    watchReachable(userId, (reachable) => useConnection.setState({ reachable })),
+    keepForOffline(userId),
+    replayQueue(),
+  ];
+  return () => {
+    stops.forEach((stop) => stop());
+    closeQueue();
+    resetLive();
+    queryClient.clear();
+    useConnection.setState({ reachable: true });
+  };
+}
+
+/** Follows Firebase Auth. The last member is shown before Auth has answered, because with no signal that takes long. */
+export function watchSession(): Stop {
+  let current: { userId: string; leave: Stop } | null = null;
+
+  async function become(userId: string | null, remembered: Member | null = null): Promise<void> {
+    if (current?.userId === userId) return;
+    if (current) {
+      current.leave();
+      await removeAll(MEMBER_KEY, `${current.userId}/kept/`);
+    }
+    useSession.setState({ stage: userId ? 'loading' : 'signedOut', member: null });
+    current = userId ? { userId, leave: await enter(userId, remembered) } : null;
+  }
+
+  let inOrder = load<Member>(MEMBER_KEY).then((member) =>
+    member ? become(member.user.id, member) : undefined,
+  );
+  const stopAuth = watchAuth((userId) => {
+    inOrder = inOrder.finally(() => become(userId));
+  });
+  return () => {
+    stopAuth();
+    void inOrder.finally(() => current?.leave());
+  };
+}

@@ -1,0 +1,43 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import type { DefaultValues, FieldValues } from 'react-hook-form';
+import type { z } from 'zod';
+import { t } from '@/i18n';
+import { confirm, toast } from '@/store/prompts';
+import { type SubmitForm, useSubmitForm } from './useSubmitForm';
+
+/** Asks before the screen is left with something typed and not saved. */
+export function useLeaveGuard(unsaved: boolean): void {
+  const navigation = useNavigation();
+  usePreventRemove(unsaved, ({ data }) => {
+    const question = {
+      title: t('common.unsavedTitle'),
+      body: t('common.unsavedBody'),
+      action: t('common.discard'),
+    };
+    void confirm({ ...question, destructive: true }).then((yes) => yes && navigation.dispatch(data.action));
+  });
+}
+
+/** A screen's form: guarded until it is saved, after which the screen stays or closes. */
+export function useEditor<Input extends FieldValues, Output extends FieldValues>(
+  schema: z.ZodType<Output, Input>,
+  defaultValues: DefaultValues<NoInfer<Input>>,
+  save: (values: Output) => Promise<unknown>,
+  then: 'stay' | 'close',
+): SubmitForm<Input, Output> & { close(): void } {
+  const navigation = useNavigation();
+  const [closing, setClosing] = useState(false);
+  const form: SubmitForm<Input, Output> = useSubmitForm(schema, defaultValues, async (values) => {
+    const submitted = structuredClone(form.getValues());
+    await save(values);
+    form.reset(submitted, { keepValues: true });
+    toast(t('common.saved'));
+    setClosing(then === 'close');
+  });
+  useLeaveGuard(form.formState.isDirty && !closing);
+  useEffect(() => {
+    if (closing) navigation.goBack();
+  }, [closing, navigation]);
+  return { ...form, close: () => setClosing(true) };
+}

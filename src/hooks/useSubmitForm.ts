@@ -1,0 +1,34 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
+import { type DefaultValues, type FieldValues, useForm, type UseFormReturn } from 'react-hook-form';
+import type { z } from 'zod';
+import { type Problem, problemOf } from '@/api/problems';
+
+export interface Submission {
+  submit(): void;
+  busy: boolean;
+  /** Why the last attempt failed. */
+  problem: Problem | null;
+}
+
+export type SubmitForm<Input extends FieldValues, Output> = UseFormReturn<Input, unknown, Output> &
+  Submission;
+
+/** A form checked by a domain schema. What was typed stays when `save` fails. */
+export function useSubmitForm<Input extends FieldValues, Output extends FieldValues>(
+  schema: z.ZodType<Output, Input>,
+  defaultValues: DefaultValues<NoInfer<Input>>,
+  save: (values: Output) => Promise<unknown>,
+): SubmitForm<Input, Output> {
+  const form = useForm<Input, unknown, Output>({ resolver: zodResolver(schema), defaultValues });
+  const [problem, setProblem] = useState<Problem | null>(null);
+  const busy = form.formState.isSubmitting;
+  const submit = (): void => {
+    if (busy) return;
+    setProblem(null);
+    form
+      .handleSubmit((values) => save(values))()
+      .catch((error: unknown) => setProblem(problemOf(error)));
+  };
+  return { ...form, submit, busy, problem };
+}

@@ -1,0 +1,7 @@
+import { account } from './account';
+import { common } from './common';
+import { places } from './places';
+import { schedule } from './schedule';
+import { work } from './work';
+
+export const ko = { ...account, ...common, ...places, ...schedule, ...work };

@@ -1,0 +1,38 @@
+import type { LinkingOptions } from '@react-navigation/native';
+import type { Routes } from './routes';
+
+export const links: LinkingOptions<Routes> = {
+  prefixes: ['danjang://'],
+  config: {
+    initialRouteName: 'Tabs',
+    screens: {
+      Tabs: {
+        screens: {
+          Home: '',
+          Places: 'places',
+          Earnings: 'earnings',
+          Chats: 'chats',
+          Jobs: 'jobs',
+          Settings: 'settings',
+        },
+      },
+      Inbox: 'inbox',
+      Concern: 'attention/:concern(unassigned|overdue)',
+      AddCleaning: 'cleanings/new',
+      Cleaning: 'cleanings/:cleaningId',
+      Run: 'cleanings/:cleaningId/run',
+      Report: 'cleanings/:cleaningId/report',
+      InterruptedRun: 'interrupted/:runId',
+      PlaceEditor: 'places/edit',
+      Place: 'places/:placeId',
+      ChatRoom: 'chats/:threadId',
+      OutsideCleaning: 'earnings/outside/:date',
+      Settlement: 'earnings/account',
+      NewPosting: 'jobs/new',
+      Posting: 'jobs/:postingId',
+      Apply: 'jobs/:postingId/apply',
+      Profile: 'settings/profile',
+      AddRole: 'settings/role',
+    },
+  },
+};

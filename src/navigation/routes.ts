@@ -1,0 +1,43 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { Day } from '@domain/time';
+import type { Concern } from '@/api/cleanings';
+
+export type TabRoutes = Record<'Home' | 'Places' | 'Earnings' | 'Chats' | 'Jobs' | 'Settings', undefined>;
+
+export type Routes = {
+  SignIn: undefined;
+  SignUp: undefined;
+  ResetPassword: undefined;
+  ChooseRole: undefined;
+
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  Inbox: undefined;
+  Concern: { concern: Concern };
+  AddCleaning: { placeId: string; date: Day } | undefined;
+  /** `inboxId` names the notice that led here. */
+  Cleaning: { cleaningId: string; inboxId?: string };
+  Run: { cleaningId: string };
+  InterruptedRun: { runId: string };
+  Report: { cleaningId: string };
+  /** `edit` is a place's id or `all`. Without it the editor starts with one blank row. */
+  PlaceEditor: { edit: string } | undefined;
+  Place: { placeId: string };
+  ChatRoom: { threadId: string };
+  /** With an `id` it corrects that cleaning. Without, the other fields fill in a new one. */
+  OutsideCleaning: { id?: string; date: Day; placeText?: string; fee?: string };
+  Settlement: undefined;
+  NewPosting: undefined;
+  Posting: { postingId: string };
+  Apply: { postingId: string };
+  Profile: undefined;
+  AddRole: undefined;
+};
+
+export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends Routes {}
+  }
+}

@@ -1,0 +1,11 @@
+import type { ReactElement } from 'react';
+import { PlaceEditorScreen } from '@/screens/places/PlaceEditorScreen';
+import { PlaceScreen } from '@/screens/places/PlaceScreen';
+import { Stack } from './Stack';
+
+export const placesScreens: ReactElement = (
+  <Stack.Group>
+    <Stack.Screen name="PlaceEditor" component={PlaceEditorScreen} />
+    <Stack.Screen name="Place" component={PlaceScreen} />
+  </Stack.Group>
+);

@@ -1,0 +1,51 @@
+import type { ReactElement } from 'react';
+import { applicationForm, type JobPosting } from '@domain/jobs';
+import { applyTo, postingSource } from '@/api/jobs';
+import { Submit } from '@/components/form/Submit';
+import { TextField } from '@/components/form/TextField';
+import { PostingSummary } from '@/components/jobs/PostingSummary';
+import { Banner } from '@/components/ui/Banner';
+import { Card } from '@/components/ui/Card';
+import { IconLine } from '@/components/ui/Icon';
+import { Loaded } from '@/components/ui/Loaded';
+import { Body, Screen } from '@/components/ui/Screen';
+import { useEditor } from '@/hooks/useEditor';
+import { useLive } from '@/hooks/useLive';
+import { t } from '@/i18n';
+import type { ScreenProps } from '@/navigation/routes';
+
+function ApplyForm({ posting }: { posting: JobPosting }): ReactElement {
+  const form = useEditor(
+    applicationForm,
+    { message: '' },
+    ({ message }) => applyTo(posting, message),
+    'close',
+  );
+  return (
+    <Body
+      footer={
+        posting.status === 'open' ? (
+          <Submit form={form} label={t('jobs.sendApplication')} />
+        ) : (
+          <Banner text={t('problem.posting_closed')} />
+        )
+      }
+    >
+      <Card>
+        <PostingSummary posting={posting} />
+      </Card>
+      <TextField control={form.control} name="message" label={t('jobs.message')} multiline />
+      <IconLine icon="person-outline" text={t('jobs.profileIsSent')} />
+    </Body>
+  );
+}
+
+export function ApplyScreen({ route }: ScreenProps<'Apply'>): ReactElement {
+  return (
+    <Screen title={t('jobs.apply')}>
+      <Loaded live={useLive(postingSource(route.params.postingId))}>
+        {(posting) => <ApplyForm posting={posting} />}
+      </Loaded>
+    </Screen>
+  );
+}

@@ -1,0 +1,47 @@
+import { randomUUID } from 'expo-crypto';
+import { type ReactElement, useState } from 'react';
+import { postingForm } from '@domain/jobs';
+import { addDays, dayOf } from '@domain/time';
+import { createPosting } from '@/api/jobs';
+import { ChoiceField, REGION_CHOICES } from '@/components/form/ChoiceField';
+import { MomentField } from '@/components/form/MomentField';
+import { Submit } from '@/components/form/Submit';
+import { FEE_INPUT, TextField } from '@/components/form/TextField';
+import { Column, Row } from '@/components/ui/layout';
+import { Body, Screen } from '@/components/ui/Screen';
+import { services } from '@/config/services';
+import { useEditor } from '@/hooks/useEditor';
+import { t } from '@/i18n';
+
+export function NewPostingScreen(): ReactElement {
+  // Fixed now, so that a save sent again after a lost reply writes the same posting.
+  const [createdAt] = useState(() => services().clock.now());
+  const startDate = dayOf(createdAt);
+  const initial = {
+    id: randomUUID(),
+    region: '',
+    startDate,
+    endDate: addDays(startDate, 30),
+    fee: '',
+    description: '',
+  };
+  const form = useEditor(postingForm, initial, (fields) => createPosting(fields, createdAt), 'close');
+  const { control } = form;
+  return (
+    <Screen title={t('jobs.newPosting')}>
+      <Body footer={<Submit form={form} label={t('jobs.post')} />}>
+        <ChoiceField control={control} name="region" label={t('common.region')} choices={REGION_CHOICES} />
+        <Row top>
+          <Column fill>
+            <MomentField control={control} name="startDate" mode="date" label={t('common.from')} />
+          </Column>
+          <Column fill>
+            <MomentField control={control} name="endDate" mode="date" label={t('common.until')} />
+          </Column>
+        </Row>
+        <TextField control={control} name="fee" label={t('jobs.feePerCleaning')} {...FEE_INPUT} />
+        <TextField control={control} name="description" label={t('jobs.description')} multiline />
+      </Body>
+    </Screen>
+  );
+}

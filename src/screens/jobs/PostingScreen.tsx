@@ -1,0 +1,64 @@
+import type { ReactElement } from 'react';
+import { applicationsSource, closePosting, postingSource } from '@/api/jobs';
+import { ApplicantCard } from '@/components/jobs/ApplicantCard';
+import { JobPill, PostingSummary } from '@/components/jobs/PostingSummary';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Blank } from '@/components/ui/Blank';
+import { List } from '@/components/ui/List';
+import { Loaded } from '@/components/ui/Loaded';
+import { Inset, Screen } from '@/components/ui/Screen';
+import { Text } from '@/components/ui/Text';
+import { useAction } from '@/hooks/useAction';
+import { useLive } from '@/hooks/useLive';
+import { useMember } from '@/hooks/useMember';
+import { t } from '@/i18n';
+import type { ScreenProps } from '@/navigation/routes';
+import { confirm } from '@/store/prompts';
+
+export function PostingScreen({ route }: ScreenProps<'Posting'>): ReactElement {
+  const { postingId } = route.params;
+  const applications = useLive(applicationsSource(postingId, 'hostId', useMember().user.id));
+  const close = useAction(async () => {
+    const question = { title: t('jobs.closeTitle'), body: t('jobs.closeBody'), action: t('jobs.close') };
+    if (await confirm({ ...question, destructive: true })) await closePosting(postingId);
+  });
+  return (
+    <Screen title={t('jobs.posting')}>
+      <Loaded live={useLive(postingSource(postingId))}>
+        {(posting) => {
+          const open = posting.status === 'open';
+          const header = (
+            <Inset>
+              <Card>
+                <PostingSummary posting={posting} />
+                <JobPill status={posting.status} />
+                {open && (
+                  <Button look="danger" label={t('jobs.close')} busy={close.busy} onPress={close.run} />
+                )}
+              </Card>
+              <Text role="heading" aria-level={2} variant="heading">
+                {t('jobs.applicants')}
+              </Text>
+            </Inset>
+          );
+          return (
+            <List
+              live={applications}
+              header={header}
+              empty={
+                <Blank
+                  icon="people-outline"
+                  title={t('jobs.noApplicants')}
+                  body={open ? t('jobs.noApplicantsBody') : undefined}
+                />
+              }
+            >
+              {(application) => <ApplicantCard application={application} open={open} />}
+            </List>
+          );
+        }}
+      </Loaded>
+    </Screen>
+  );
+}

@@ -1,0 +1,44 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { ownPostingsSource } from '@/api/jobs';
+import { JobPill, PostingSummary } from '@/components/jobs/PostingSummary';
+import { IconButton } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Blank } from '@/components/ui/Blank';
+import { List } from '@/components/ui/List';
+import { Screen } from '@/components/ui/Screen';
+import { usePaged } from '@/hooks/useLive';
+import { useMember } from '@/hooks/useMember';
+import { t } from '@/i18n';
+
+export function PostingsScreen(): ReactElement {
+  const navigation = useNavigation();
+  const { user } = useMember();
+  const postings = usePaged((max) => ownPostingsSource(user.id, max));
+  const create = (): void => navigation.navigate('NewPosting');
+  return (
+    <Screen
+      title={t('jobs.postings')}
+      actions={<IconButton look="solid" icon="add" label={t('jobs.newPosting')} onPress={create} />}
+    >
+      <List
+        live={postings}
+        empty={
+          <Blank
+            icon="briefcase-outline"
+            title={t('jobs.noPostings')}
+            body={t('jobs.noPostingsBody')}
+            action={{ label: t('jobs.postFirst'), onPress: create }}
+          />
+        }
+      >
+        {(posting) => (
+          <Card onPress={() => navigation.navigate('Posting', { postingId: posting.id })}>
+            <PostingSummary posting={posting} />
+            <JobPill status={posting.status} />
+          </Card>
+        )}
+      </List>
+    </Screen>
+  );
+}

@@ -1,0 +1,117 @@
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { unique } from '@domain/collections';
+import type { Accommodation } from '@domain/place';
+import { placesSource, setArchived } from '@/api/places';
+import { AccessTab } from '@/components/places/AccessTab';
+import { BookingLinkTab } from '@/components/places/BookingLinkTab';
+import { ChecklistTab } from '@/components/places/ChecklistTab';
+import { ManualTab } from '@/components/places/ManualTab';
+import { SuppliesTab } from '@/components/places/SuppliesTab';
+import { Banner } from '@/components/ui/Banner';
+import { IconButton } from '@/components/ui/Button';
+import { Loaded } from '@/components/ui/Loaded';
+import { Inset, Screen } from '@/components/ui/Screen';
+import { Segments } from '@/components/ui/Segments';
+import { useAction } from '@/hooks/useAction';
+import { useLive } from '@/hooks/useLive';
+import { useMember } from '@/hooks/useMember';
+import { t } from '@/i18n';
+import { regionText, won } from '@/i18n/format';
+import type { ScreenProps } from '@/navigation/routes';
+import { confirm } from '@/store/prompts';
+
+const TABS = {
+  link: BookingLinkTab,
+  checklist: ChecklistTab,
+  manual: ManualTab,
+  supplies: SuppliesTab,
+  access: AccessTab,
+};
+type TabName = keyof typeof TABS;
+const TAB_NAMES = Object.keys(TABS) as TabName[];
+
+function PlaceTabs({ place }: { place: Accommodation }): ReactElement {
+  const [current, setCurrent] = useState<TabName>('link');
+  // A tab stays mounted once it has been opened, so that what was typed in it waits there.
+  const [opened, setOpened] = useState([current]);
+  const open = (name: TabName): void => {
+    setCurrent(name);
+    setOpened(unique([...opened, name]));
+  };
+  return (
+    <>
+      <Inset>
+        <Segments
+          values={TAB_NAMES}
+          value={current}
+          onChange={open}
+          labelOf={(name) => t(`placeTab.${name}`)}
+        />
+      </Inset>
+      {opened.map((name) => {
+        const Tab = TABS[name];
+        return (
+          <View key={name} style={name === current ? styles.shown : styles.hidden}>
+            <Tab place={place} />
+          </View>
+        );
+      })}
+    </>
+  );
+}
+
+export function PlaceScreen({ route, navigation }: ScreenProps<'Place'>): ReactElement {
+  const { placeId } = route.params;
+  const places = useLive(placesSource(useMember().user.id));
+  const place = places.data && (places.data.find(({ id }) => id === placeId) ?? null);
+  const restore = useAction(() => setArchived(placeId, false));
+  const archive = useAction(async () => {
+    const question = {
+      title: t('places.archiveTitle'),
+      body: t('places.archiveBody'),
+      action: t('places.archive'),
+    };
+    if (await confirm({ ...question, destructive: true })) await setArchived(placeId, true);
+  });
+
+  const actions = place && (
+    <>
+      <IconButton
+        icon="create-outline"
+        label={t('common.edit')}
+        onPress={() => navigation.push('PlaceEditor', { edit: placeId })}
+      />
+      {!place.archived && (
+        <IconButton
+          icon="archive-outline"
+          label={t('places.archive')}
+          busy={archive.busy}
+          onPress={archive.run}
+        />
+      )}
+    </>
+  );
+  return (
+    <Screen
+      title={place?.name ?? t('common.accommodation')}
+      subtitle={place ? `${regionText(place.region)} · ${won(place.feeAmount)}` : undefined}
+      actions={actions}
+    >
+      {place?.archived && (
+        <Inset>
+          <Banner
+            tone="warning"
+            icon="archive"
+            text={t('places.state.archived')}
+            detail={t('places.restore')}
+            onPress={() => restore.run()}
+          />
+        </Inset>
+      )}
+      <Loaded live={{ data: place, error: places.error }}>{(found) => <PlaceTabs place={found} />}</Loaded>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ shown: { flex: 1 }, hidden: { display: 'none' } });

@@ -1,0 +1,26 @@
+import { create } from 'zustand';
+import type { Role, User } from '@domain/account';
+
+export interface Member {
+  user: User;
+  /** The role that the app is showing. */
+  role: Role;
+}
+
+interface Session {
+  stage: 'loading' | 'signedOut' | 'choosingRole' | 'ready';
+  /** Set while the stage is `ready`. */
+  member: Member | null;
+}
+
+export const useSession = create<Session>(() => ({ stage: 'loading', member: null }));
+
+export function currentUser(): User {
+  const { member } = useSession.getState();
+  if (!member) throw new Error('Nobody is signed in');
+  return member.user;
+}
+
+export function switchRole(role: Role): void {
+  useSession.setState(({ member }) => ({ member: member && { ...member, role } }));
+}
