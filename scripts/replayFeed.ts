@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { z } from 'zod';
+import { main } from './main';
 import { replay, type Sync } from './replay';
 
 const line = z.object({ at: z.iso.datetime({ offset: true }).transform(Date.parse), body: z.string() });
@@ -19,7 +20,7 @@ function readSyncs(file: string): Sync[] {
     });
 }
 
-try {
+main(() => {
   const files = process.argv.slice(2);
   if (files.length === 0) throw new Error('Usage: npm run -s feed:replay -- FILE...');
   for (const file of files) {
@@ -28,7 +29,4 @@ try {
       JSON.stringify({ cleanings: cleanings.map(({ date, status }) => ({ date, status })), failedSyncs }),
     );
   }
-} catch (error) {
-  console.error(error instanceof Error ? error.message : error);
-  process.exitCode = 1;
-}
+});

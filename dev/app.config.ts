@@ -1,0 +1,13 @@
+import type { ExpoConfig } from 'expo/config';
+import { expo } from '../app.json';
+
+const config: ExpoConfig = {
+  name: expo.name,
+  slug: expo.slug,
+  scheme: expo.scheme,
+  platforms: ['web', 'ios', 'android'],
+  userInterfaceStyle: 'automatic',
+  web: { favicon: '../assets/icon.png' },
+};
+
+export default config;

@@ -1,0 +1,32 @@
+import type { Stay } from '@domain/feeds/stays';
+import type { Clock } from '@domain/ports';
+import { createFunctions, type Functions } from '@server/createFunctions';
+import type { Services } from '@server/services';
+import { urlOf } from '../addresses';
+import { devServices } from '../services';
+import { createMemoryStore, type MemoryStore } from './memoryStore';
+import type { RecordedPush } from './pushRecorder';
+
+/** The functions, running in this process, with the stand-ins that they talk to. */
+export interface Backend {
+  services: Services;
+  functions: Functions;
+  pushes: RecordedPush[];
+  media: MemoryStore;
+  calendars: Map<string, Stay[]>;
+  switches: { notifications: boolean; storage: boolean };
+}
+
+export function createBackend(projectId: string, clock: Clock): Backend {
+  const pushes: RecordedPush[] = [];
+  const media = createMemoryStore(urlOf('standIns'));
+  const services = devServices(projectId, clock, media, (push) => pushes.push(push));
+  return {
+    services,
+    functions: createFunctions(() => services),
+    pushes,
+    media,
+    calendars: new Map(),
+    switches: { notifications: true, storage: true },
+  };
+}
