@@ -1,0 +1,37 @@
+import { once } from 'node:events';
+import { chromiumPath } from '../dev/prerequisites';
+import { launch, supervise } from '../dev/processes';
+import { startStack, warmCallables } from '../dev/stack';
+import { serveWebBuild } from '../dev/webBuild';
+
+const VITEST = ['unit', 'rules', 'server', 'reminders'];
+const SUITES = [...VITEST, 'native', 'e2e'];
+
+// Far from Seoul and with daylight saving, so that any use of the machine's own zone shows.
+const ENV = { TZ: 'America/Los_Angeles' };
+
+supervise(async () => {
+  const [name, ...extra] = process.argv.slice(2);
+  if (name && !SUITES.includes(name)) throw new Error(`No suite "${name}". There are: ${SUITES.join(', ')}.`);
+  const chosen = name ? [name] : SUITES;
+  const failed = [];
+
+  async function run(tool, ...args) {
+    const [code] = await once(launch(tool, [...args, ...extra], ENV, 'inherit'), 'exit');
+    if (code !== 0) failed.push(tool);
+  }
+
+  if (chosen.includes('e2e')) chromiumPath();
+  if (chosen.some((suite) => suite !== 'unit' && suite !== 'native')) await startStack();
+
+  if (!name) await run('vitest', 'run');
+  else if (VITEST.includes(name)) await run('vitest', 'run', `tests/${name}/`);
+  if (chosen.includes('native')) await run('jest', '--config', 'tests/native/jest.config.js');
+  if (chosen.includes('e2e')) {
+    await Promise.all([serveWebBuild(), warmCallables()]);
+    await run('playwright', 'test', '--config', 'tests/e2e');
+  }
+
+  if (failed.length > 0) throw new Error(`Tests failed in: ${failed.join(', ')}.`);
+  console.log(`All suites passed: ${chosen.join(', ')}.`);
+});
