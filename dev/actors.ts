@@ -9,14 +9,20 @@ import { type AccessInfo, type Accommodation, checklistLine, NEVER_SYNCED } from
 import type { RunAction } from '@domain/run';
 import { changeSchedule } from '@server/assignment/changeSchedule';
 import { readAll, table } from '@server/data/collections';
+import type { Functions } from '@server/createFunctions';
+import type { Services } from '@server/services';
 import { drawRoom } from './drawRoom';
 import { PASSWORD } from './logins';
-import type { Backend } from './standIns';
 
 // What people do in the app, done straight on the server: for the seed, the tests and the benchmarks.
 
+export interface Server {
+  services: Services;
+  functions: Functions;
+}
+
 export function callAs<Name extends CallableName>(
-  { functions }: Pick<Backend, 'functions'>,
+  { functions }: Server,
   uid: string | null,
   name: Name,
   data: CallableInput<Name>,
@@ -32,7 +38,7 @@ export interface Person {
 }
 
 export async function addPerson(
-  backend: Backend,
+  backend: Server,
   role: Role,
   name: string,
   email = `${randomUUID()}@danjang.test`,
@@ -43,7 +49,7 @@ export async function addPerson(
 }
 
 export async function addPlace(
-  { services }: Backend,
+  { services }: Server,
   fields: Pick<Accommodation, 'hostId'> & Partial<Accommodation>,
 ): Promise<string> {
   const place: Accommodation = {
@@ -72,7 +78,7 @@ export interface Details {
 }
 
 export async function describePlace(
-  { services: { db } }: Backend,
+  { services: { db } }: Server,
   placeId: string,
   details: Details,
 ): Promise<void> {
@@ -98,17 +104,17 @@ export async function describePlace(
   await batch.commit();
 }
 
-export const cleaningsAt = async ({ services }: Backend, placeId: string): Promise<Cleaning[]> =>
+export const cleaningsAt = async ({ services }: Server, placeId: string): Promise<Cleaning[]> =>
   (await readAll(table(services.db, 'cleanings').where('accommodationId', '==', placeId))).sort(byStartTime);
 
 export const answer = (
-  backend: Backend,
+  backend: Server,
   { id, date, managerId }: Cleaning,
   given: 'accept' | 'decline',
 ): Promise<void> => callAs(backend, managerId, 'answerRequest', { cleaningId: id, date, answer: given });
 
 export async function takeSteps(
-  backend: Backend,
+  backend: Server,
   { id, date, managerId }: Cleaning,
   ...actions: RunAction[]
 ): Promise<void> {
@@ -117,7 +123,7 @@ export async function takeSteps(
 }
 
 export async function photograph(
-  backend: Backend,
+  backend: Server,
   { id, date, managerId }: Cleaning,
   kind: RunPhotoKind,
 ): Promise<RunAction> {
@@ -131,7 +137,7 @@ export async function photograph(
 }
 
 /** Starts an accepted cleaning and ticks its checklist. */
-export async function startRun(backend: Backend, cleaning: Cleaning): Promise<void> {
+export async function startRun(backend: Server, cleaning: Cleaning): Promise<void> {
   const items = await readAll(
     backend.services.db.collection(`accommodations/${cleaning.accommodationId}/checklist`).orderBy('order'),
   );
@@ -150,6 +156,6 @@ export async function startRun(backend: Backend, cleaning: Cleaning): Promise<vo
   );
 }
 
-export async function finishRun(backend: Backend, cleaning: Cleaning): Promise<void> {
+export async function finishRun(backend: Server, cleaning: Cleaning): Promise<void> {
   await takeSteps(backend, cleaning, await photograph(backend, cleaning, 'after'), { type: 'finish' });
 }

@@ -32,6 +32,9 @@ supervise(async () => {
     await run('playwright', 'test', '--config', 'tests/e2e');
   }
 
+  if (chosen.includes('unit') && !process.env.TEST_S3_BUCKET_URL) {
+    console.log('Skipped the media store contract on an S3 server, because TEST_S3_BUCKET_URL is not set.');
+  }
   if (failed.length > 0) throw new Error(`Tests failed in: ${failed.join(', ')}.`);
   console.log(`All suites passed: ${chosen.join(', ')}.`);
 });

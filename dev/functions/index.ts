@@ -1,35 +1,7 @@
-import type { MediaStore } from '@domain/ports';
 import { createFunctions } from '@server/createFunctions';
 import type { Services } from '@server/services';
-import { PROJECT_ID, urlOf } from '../addresses';
-import { devServices } from '../services';
-import { devClock } from '../standIns/clock';
-
-// The emulator's workers share no memory, so they reach the stand-ins in the dev process over HTTP.
-async function ask(path: string, init?: RequestInit): Promise<string> {
-  const response = await fetch(urlOf('standIns') + path, init);
-  if (!response.ok) throw new Error(`The dev server answered ${response.status}`);
-  return response.text();
-}
-
-const fileOf = (key: string): string => `/media/${encodeURIComponent(key)}`;
-
-const media: MediaStore = {
-  put: (key, bytes, contentType) =>
-    ask(fileOf(key), { method: 'PUT', body: bytes, headers: { 'Content-Type': contentType } }),
-  urlFor: (key) => ask(`${fileOf(key)}/link`),
-  remove: async (key) => void (await ask(fileOf(key), { method: 'DELETE' })),
-};
+import { remoteServices } from '../standIns/remote';
 
 let services: Services | undefined;
 
-module.exports = createFunctions(
-  () =>
-    (services ??= devServices(PROJECT_ID, devClock, media, (push) =>
-      ask('/pushes', {
-        method: 'POST',
-        body: JSON.stringify(push),
-        headers: { 'Content-Type': 'application/json' },
-      }),
-    )),
-);
+module.exports = createFunctions(() => (services ??= remoteServices()));

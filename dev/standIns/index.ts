@@ -1,16 +1,14 @@
 import type { Stay } from '@domain/feeds/stays';
 import type { Clock } from '@domain/ports';
-import { createFunctions, type Functions } from '@server/createFunctions';
-import type { Services } from '@server/services';
+import { createFunctions } from '@server/createFunctions';
+import type { Server } from '../actors';
 import { urlOf } from '../addresses';
 import { devServices } from '../services';
 import { createMemoryStore, type MemoryStore } from './memoryStore';
 import type { RecordedPush } from './pushRecorder';
 
 /** The functions, running in this process, with the stand-ins that they talk to. */
-export interface Backend {
-  services: Services;
-  functions: Functions;
+export interface Backend extends Server {
   pushes: RecordedPush[];
   media: MemoryStore;
   calendars: Map<string, Stay[]>;

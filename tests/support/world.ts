@@ -117,6 +117,13 @@ export async function createWorld(startsAt = '2027-03-01 09:00') {
   return world;
 }
 
+/** Every document in the database, by path. */
+export async function dump({ db }) {
+  const names = [...(await db.listCollections()).map(({ id }) => id), 'checklist', 'supplies', 'messages'];
+  const groups = await Promise.all(names.map((name) => db.collectionGroup(name).get()));
+  return Object.fromEntries(groups.flatMap(({ docs }) => docs).map((doc) => [doc.ref.path, doc.data()]));
+}
+
 /** Why a call was refused, or null if it was not. */
 export const refusalOf = (call) =>
   call.then(

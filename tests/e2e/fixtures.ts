@@ -1,0 +1,130 @@
+import { randomUUID } from 'node:crypto';
+import { test as base, expect } from '@playwright/test';
+import { createFunctions } from '@server/createFunctions';
+import { read } from '@server/data/collections';
+import { addPerson, addPlace, answer, callAs, describePlace } from '../../dev/actors';
+import { PROJECT_ID, urlOf } from '../../dev/addresses';
+import { field, hideTray, PHONE, signIn, tap } from '../../dev/browser';
+import { detailsOf } from '../../dev/seed';
+import { setClockOffset } from '../../dev/standIns/clock';
+import { remoteServices } from '../../dev/standIns/remote';
+import { indexUsage } from '../support/indexes';
+import { seoul } from '../support/schedule';
+
+const services = remoteServices();
+const backend = { services, functions: createFunctions(() => services) };
+
+async function control(path, fields) {
+  const response = await fetch(`${urlOf('standIns')}/controls/${path}`, {
+    method: 'POST',
+    body: new URLSearchParams(fields),
+  });
+  expect(response.status).toBe(200);
+}
+
+/** An empty database on 1 September 2026 at 09:00, then a host and two managers. */
+async function createWorld() {
+  await fetch(`${urlOf('firestore')}/emulator/v1/projects/${PROJECT_ID}/databases/(default)/documents`, {
+    method: 'DELETE',
+  });
+  await fetch(`${urlOf('auth')}/emulator/v1/projects/${PROJECT_ID}/accounts`, { method: 'DELETE' });
+  await control('switches', { notifications: true, storage: true });
+  const setTime = (time) => setClockOffset(seoul(time) - Date.now());
+  setTime('2026-09-01 09:00');
+
+  const host = await addPerson(backend, 'host', 'Kim Minji');
+  const manager = await addPerson(backend, 'manager', 'Park Jisoo');
+  const backup = await addPerson(backend, 'manager', 'Lee Hyunwoo');
+  return {
+    ...backend,
+    host,
+    manager,
+    backup,
+    control,
+    setTime,
+    db: services.db,
+    read: (name, id) => read(services.db, name, id),
+    call: (person, name, input) => callAs(backend, person.id, name, input),
+    advanceTo: (time) => control('clock', { to: seoul(time) }),
+
+    async addPlace(fields = {}) {
+      const id = await addPlace(backend, {
+        hostId: host.id,
+        dedicatedManagerId: manager.id,
+        backupManagerId: backup.id,
+        ...fields,
+      });
+      await describePlace(backend, id, detailsOf('12 Wausan-ro', '4821*'));
+      return id;
+    },
+
+    async addCleaning(accommodationId, date, given?) {
+      const input = {
+        id: randomUUID(),
+        accommodationId,
+        date,
+        windowStart: '11:00',
+        windowEnd: '15:00',
+        note: '',
+      };
+      await callAs(backend, host.id, 'addCleaning', input);
+      const cleaning = await read(services.db, 'cleanings', input.id);
+      if (given) await answer(backend, cleaning, given);
+      return cleaning;
+    },
+
+    async titlesTo({ id }) {
+      const pushes = await (await fetch(`${urlOf('standIns')}/pushes`)).json();
+      return pushes.filter(({ data }) => data.userId === id).map(({ title }) => title);
+    },
+  };
+}
+
+// What the browser and the Firestore SDK log about a request that a test makes fail.
+const FAILED_REQUEST = /Failed to load resource|@firebase\/firestore/;
+
+export const test = base.extend({
+  world: async ({}, provide) => provide(await createWorld()),
+
+  /** Opens the app on a phone of its own. The test fails if that phone's console shows an error. */
+  phone: async ({ browser, world }, provide) => {
+    const [contexts, errors] = [[], []];
+    await provide(async (person, { tray, failingRequests, ...options } = {}) => {
+      const context = await browser.newContext({ ...PHONE, ...options });
+      contexts.push(context);
+      const page = await context.newPage();
+      page.on('pageerror', (error) => errors.push(error.stack));
+      page.on('console', (message) => {
+        if (message.type() === 'error' && !(failingRequests && FAILED_REQUEST.test(message.text())))
+          errors.push(message.text());
+      });
+      if (!tray) await hideTray(page);
+      await page.goto('/');
+      if (person) {
+        await Promise.all([page.waitForResponse('**/registerPushToken'), signIn(page, person.email)]);
+      }
+      return Object.assign(page, { errors });
+    });
+    await Promise.all(contexts.map((context) => context.close()));
+    expect(errors).toEqual([]);
+    expect((await indexUsage(PROJECT_ID)).missing).toEqual([]);
+  },
+});
+
+/** Picks from a searchable list, such as the regions. */
+export async function choose(page, scope, label, search) {
+  await tap(scope, new RegExp(`^${label}`));
+  await field(page, 'Search').fill(search);
+  await page.getByRole('radio', { name: search }).click();
+}
+
+export const confirm = (page, action) => tap(page.getByRole('dialog'), action);
+
+/** Waits until a photo has really been drawn, at this size in pixels. */
+export async function expectPhoto(page, name, size) {
+  const sizes = () =>
+    page
+      .getByRole('img', { name, exact: true })
+      .evaluateAll((images) => images.map((image) => `${image.naturalWidth}x${image.naturalHeight}`));
+  await expect.poll(sizes).toEqual([size]);
+}

@@ -1,0 +1,89 @@
+import { expect, test } from 'vitest';
+import { applicationTo, postingBy } from '../support/furnish';
+import { createWorld, refusalOf } from '../support/world';
+
+test('twelve silent hours pass a request to the backup, and twelve more alert the host', async () => {
+  const world = await createWorld();
+  const { id, date } = await world.addCleaning('2027-03-10');
+  await world.run('assign', '2027-03-01 20:55');
+  expect(await world.cleanings()).toMatchObject([{ managerId: world.manager }]);
+  await world.run('assign', '2027-03-01 21:00');
+  expect(await world.cleanings()).toMatchObject([{ status: 'requested', managerId: world.backup }]);
+  expect(
+    await refusalOf(world.call(world.manager, 'answerRequest', { cleaningId: id, date, answer: 'accept' })),
+  ).toBe('request_expired');
+
+  await Promise.all([1, 2].map(() => world.run('assign', '2027-03-02 09:00')));
+  expect(await world.cleanings()).toMatchObject([{ status: 'unassigned', unassignedReason: 'timed_out' }]);
+  expect(world.titlesTo(world.host)).toEqual(['Cleaning needs a manager']);
+});
+
+test('a cleaning still waiting its turn is requested at 17:00 the day before', async () => {
+  const world = await createWorld();
+  await world.accepted('2027-03-01');
+  await world.addCleaning('2027-03-02');
+  await world.run('assign', '2027-03-01 16:55');
+  expect((await world.cleanings())[1].unassignedReason).toBe('waiting');
+  await world.run('assign', '2027-03-01 17:00');
+  expect((await world.cleanings())[1]).toMatchObject({ status: 'requested', managerId: world.manager });
+});
+
+test('a double tap adds one cleaning, and declines for one manager', async () => {
+  const world = await createWorld();
+  await Promise.all([1, 2].map(() => world.addCleaning('2027-03-05', { id: 'once' })));
+  const input = { cleaningId: 'once', date: '2027-03-05', answer: 'decline' };
+  await Promise.allSettled([1, 2].map(() => world.call(world.manager, 'answerRequest', input)));
+  expect(await world.cleanings()).toMatchObject([{ status: 'requested', managerId: world.backup }]);
+  expect(world.pushes.map(({ data }) => data.userId)).toEqual([world.manager, world.backup]);
+});
+
+test('an Accept that races a cancellation leaves the cleaning cancelled, and its manager told', async () => {
+  const world = await createWorld();
+  const cleaning = await world.addCleaning('2027-03-05');
+  await Promise.all([refusalOf(world.answer(cleaning, 'accept')), world.cancel(cleaning)]);
+  expect(await world.cleanings()).toMatchObject([{ status: 'cancelled' }]);
+  expect(world.titlesTo(world.manager).at(-1)).toBe('Cleaning cancelled');
+});
+
+test("a cleaning's thread follows its manager", async () => {
+  const world = await createWorld();
+  const cleaning = await world.accepted('2027-03-05');
+  await world.reassign(cleaning, world.backup);
+  expect((await world.read('threads', `${world.place}_${cleaning.id}`)).memberIds).toEqual([
+    world.host,
+    world.backup,
+  ]);
+});
+
+test('a past date, an archived place and someone who is no manager are refused', async () => {
+  const world = await createWorld();
+  expect(await refusalOf(world.addCleaning('2027-02-28'))).toBe('past_date');
+  expect(await refusalOf(world.reassign(await world.addCleaning('2027-03-05'), world.host))).toBe(
+    'manager_unavailable',
+  );
+  await world.edit('onPlaceChanged', `accommodations/${world.place}`, { archived: true });
+  expect(await refusalOf(world.addCleaning('2027-03-06'))).toBe('archived');
+});
+
+test('two simultaneous choices fill a posting once', async () => {
+  const world = await createWorld();
+  const applicants = [await world.person('manager', 'Choi Yuna'), await world.person('manager', 'Han Bora')];
+  const posting = postingBy(world.host);
+  await world.db.doc('jobPostings/posting').create(posting);
+  for (const id of applicants)
+    await world.db.doc(`applications/posting_${id}`).create(applicationTo(posting, id));
+  await world.addCleaning('2027-03-05');
+
+  const choice = { postingId: 'posting', accommodationId: world.place, slot: 'dedicated' };
+  const refusals = await Promise.all(
+    applicants.map((managerId) =>
+      refusalOf(world.call(world.host, 'chooseApplicant', { ...choice, managerId })),
+    ),
+  );
+  expect(refusals.toSorted()).toEqual([null, 'posting_closed']);
+  const [chosen, rejected] = refusals[0] ? applicants.toReversed() : applicants;
+  expect((await world.read('accommodations', world.place)).dedicatedManagerId).toBe(chosen);
+  expect((await world.read('applications', `posting_${rejected}`)).status).toBe('rejected');
+  expect(world.titlesTo(chosen).sort()).toEqual(['Cleaning request', 'You were chosen']);
+  expect(world.titlesTo(rejected)).toEqual([]);
+});
