@@ -27,7 +27,7 @@ const forbid = (group, message) => ({
 });
 
 module.exports = defineConfig([
-  globalIgnores(['dist', '.cache', '**/.expo', 'dev/functions/lib', 'android', 'ios']),
+  globalIgnores(['**/dist', '.cache', '**/.expo', 'dev/functions/lib', 'android', 'ios']),
   expo,
   {
     settings: { 'import/resolver': { typescript: true } },

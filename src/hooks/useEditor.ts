@@ -28,10 +28,10 @@ export function useEditor<Input extends FieldValues, Output extends FieldValues>
 ): SubmitForm<Input, Output> & { close(): void } {
   const navigation = useNavigation();
   const [closing, setClosing] = useState(false);
-  const form: SubmitForm<Input, Output> = useSubmitForm(schema, defaultValues, async (values) => {
-    const submitted = structuredClone(form.getValues());
+  const form = useSubmitForm(schema, defaultValues, async (values, { getValues, reset }) => {
+    const submitted = structuredClone(getValues());
     await save(values);
-    form.reset(submitted, { keepValues: true });
+    reset(submitted, { keepValues: true });
     toast(t('common.saved'));
     setClosing(then === 'close');
   });

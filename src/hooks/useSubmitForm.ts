@@ -18,7 +18,7 @@ export type SubmitForm<Input extends FieldValues, Output> = UseFormReturn<Input,
 export function useSubmitForm<Input extends FieldValues, Output extends FieldValues>(
   schema: z.ZodType<Output, Input>,
   defaultValues: DefaultValues<NoInfer<Input>>,
-  save: (values: Output) => Promise<unknown>,
+  save: (values: Output, form: UseFormReturn<Input, unknown, Output>) => Promise<unknown>,
 ): SubmitForm<Input, Output> {
   const form = useForm<Input, unknown, Output>({ resolver: zodResolver(schema), defaultValues });
   const [problem, setProblem] = useState<Problem | null>(null);
@@ -27,7 +27,7 @@ export function useSubmitForm<Input extends FieldValues, Output extends FieldVal
     if (busy) return;
     setProblem(null);
     form
-      .handleSubmit((values) => save(values))()
+      .handleSubmit((values) => save(values, form))()
       .catch((error: unknown) => setProblem(problemOf(error)));
   };
   return { ...form, submit, busy, problem };

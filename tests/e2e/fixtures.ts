@@ -84,6 +84,7 @@ async function createWorld() {
 const FAILED_REQUEST = /Failed to load resource|@firebase\/firestore/;
 
 export const test = base.extend({
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
   world: async ({}, provide) => provide(await createWorld()),
 
   /** Opens the app on a phone of its own. The test fails if that phone's console shows an error. */

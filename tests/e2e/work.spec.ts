@@ -73,7 +73,7 @@ test('acceptance check 11: a chosen applicant fills the posting and becomes the 
   await expect(host.getByRole('dialog')).toBeHidden();
   await expect(text(host, 'Filled')).toBeVisible();
   await expect(text(manager, 'Chosen')).toBeVisible();
-  expect(await world.titlesTo(world.manager)).toEqual(['You were chosen']);
+  await expect.poll(() => world.titlesTo(world.manager)).toEqual(['You were chosen']);
   await tap(host, 'Back');
   await tab(host, 'Places').click();
   await expect(text(host, /^Dedicated manager: Park Jisoo #/)).toBeVisible();

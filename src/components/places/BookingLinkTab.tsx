@@ -20,9 +20,9 @@ import { confirm, toast } from '@/store/prompts';
 
 function LinkForm({ place, feed }: { place: Accommodation; feed: Feed | null }): ReactElement {
   const { id: accommodationId, syncError, lastSyncAt } = place;
-  const form = useSubmitForm(feedForm, { url: feed?.url ?? '' }, async ({ url }): Promise<void> => {
+  const form = useSubmitForm(feedForm, { url: feed?.url ?? '' }, async ({ url }, { reset }) => {
     if (url !== feed?.url) await saveFeed({ id: accommodationId, url });
-    form.reset({ url });
+    reset({ url });
     if ((await call('syncNow', { accommodationId })).error === null) toast(t('feed.synced'));
   });
   useLeaveGuard(form.formState.isDirty);

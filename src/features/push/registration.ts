@@ -52,7 +52,11 @@ export function keepPushRegistered(userId: string): Stop {
   }
 
   persist(refresh(push.ensurePermission()));
-  const stopRotation = push.onTokenChange((device) => usePush.getState().denied || persist(store(device)));
+  // The phone also reports here the token that `refresh` has just asked for.
+  const stopRotation = push.onTokenChange((reported) => {
+    const { denied, device } = usePush.getState();
+    if (!denied && device && device.token !== reported.token) persist(store(reported));
+  });
   // The user may be back from changing the permission in the phone's settings.
   const foreground = AppState.addEventListener(
     'change',

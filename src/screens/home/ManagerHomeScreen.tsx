@@ -50,6 +50,11 @@ export function ManagerHomeScreen(): ReactElement {
   const requests = open.filter(({ status }) => status === 'requested');
   const underway = open.filter(isUnderway);
 
+  // Open cleanings are kept on the phone, so they stand in until the server answers.
+  const listed = isCalendar ? month : upcoming;
+  const known = listed.data ?? (underway.length > 0 ? open : undefined);
+  const shown = known?.filter(({ date }) => (isCalendar ? date === day : date >= today));
+
   const header = (
     <HomeHeader next={underway.find((cleaning) => !isOverdue(cleaning, today))}>
       <InterruptedBanners />
@@ -70,7 +75,7 @@ export function ManagerHomeScreen(): ReactElement {
         {t('home.schedule')}
       </Text>
       <Segments values={VIEWS} value={view} onChange={setView} labelOf={(each) => t(`home.${each}`)} />
-      {isCalendar && <MonthCalendar day={day} cleanings={month.data ?? []} onChange={setPicked} />}
+      {isCalendar && <MonthCalendar day={day} cleanings={known ?? []} onChange={setPicked} />}
     </HomeHeader>
   );
   const findJobs = {
@@ -87,11 +92,7 @@ export function ManagerHomeScreen(): ReactElement {
 
   return (
     <HeroPage>
-      <List
-        live={isCalendar ? { ...month, data: month.data?.filter(({ date }) => date === day) } : upcoming}
-        header={header}
-        empty={empty}
-      >
+      <List live={{ ...listed, data: shown }} header={header} empty={empty}>
         {(cleaning) => <CleaningCard cleaning={cleaning} />}
       </List>
     </HeroPage>
