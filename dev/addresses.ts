@@ -9,6 +9,7 @@ export const PORTS = {
   auth: emulators.auth.port,
   firestore: emulators.firestore.port,
   functions: emulators.functions.port,
+  hub: emulators.hub.port,
   standIns: 4100,
   app: 8081,
 };

@@ -34,3 +34,9 @@ export function devServices(
     encryptionKey: Buffer.alloc(32, 'dev'),
   };
 }
+
+export async function emptyProject(projectId: string): Promise<void> {
+  const [project, request] = [`/emulator/v1/projects/${projectId}`, { method: 'DELETE' }];
+  await fetch(`${urlOf('firestore')}${project}/databases/(default)/documents`, request);
+  await fetch(`${urlOf('auth')}${project}/accounts`, request);
+}

@@ -6,6 +6,7 @@ import { addPerson, addPlace, answer, callAs, describePlace } from '../../dev/ac
 import { PROJECT_ID, urlOf } from '../../dev/addresses';
 import { field, hideTray, PHONE, signIn, tap } from '../../dev/browser';
 import { detailsOf } from '../../dev/seed';
+import { emptyProject } from '../../dev/services';
 import { setClockOffset } from '../../dev/standIns/clock';
 import { remoteServices } from '../../dev/standIns/remote';
 import { indexUsage } from '../support/indexes';
@@ -24,10 +25,7 @@ async function control(path, fields) {
 
 /** An empty database on 1 September 2026 at 09:00, then a host and two managers. */
 async function createWorld() {
-  await fetch(`${urlOf('firestore')}/emulator/v1/projects/${PROJECT_ID}/databases/(default)/documents`, {
-    method: 'DELETE',
-  });
-  await fetch(`${urlOf('auth')}/emulator/v1/projects/${PROJECT_ID}/accounts`, { method: 'DELETE' });
+  await emptyProject(PROJECT_ID);
   await control('switches', { notifications: true, storage: true });
   const setTime = (time) => setClockOffset(seoul(time) - Date.now());
   setTime('2026-09-01 09:00');

@@ -14,12 +14,12 @@ import {
 } from '@domain/notices/outbox';
 import { reminderExpiry, staleReason } from '@domain/notices/reminders';
 import { wordNotice } from '@domain/notices/wording';
-import type { PushSender, PushToken } from '@domain/ports';
+import type { PushSender } from '@domain/ports';
 import { dayOf } from '@domain/time';
 import { readMany, table } from '../data/collections';
 import type { Services } from '../services';
 import { type Leased, type Outcomes, settle } from './outbox';
-import { clearToken } from './tokens';
+import { clearToken, tokenOf } from './tokens';
 
 interface Attempt {
   entry: OutboxEntry;
@@ -31,9 +31,6 @@ interface Attempt {
 
 /** Reminders and requests speak of the present. The other notices report something that happened. */
 const mustBeCurrent = ({ kind }: Delivery): boolean => isReminder(kind) || kind === 'request';
-
-const tokenOf = (user: User | undefined): PushToken | null =>
-  user?.pushToken && user.pushPlatform ? { token: user.pushToken, platform: user.pushPlatform } : null;
 
 // A reminder supersedes nothing: one recorded just after a cancellation is itself skipped, and then nobody would be told.
 async function isSuperseded(

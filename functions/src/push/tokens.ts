@@ -1,7 +1,12 @@
+import type { User } from '@domain/account';
+import type { PushToken } from '@domain/ports';
 import type { Handler } from '../callable';
 import { readVersioned, table } from '../data/collections';
 import { retryLostRaces } from '../data/races';
 import type { Services } from '../services';
+
+export const tokenOf = (user: User | undefined): PushToken | null =>
+  user?.pushToken && user.pushPlatform ? { token: user.pushToken, platform: user.pushPlatform } : null;
 
 export const NO_TOKEN = { pushToken: null, pushPlatform: null } as const;
 
