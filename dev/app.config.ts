@@ -7,7 +7,7 @@ const config: ExpoConfig = {
   scheme: expo.scheme,
   platforms: ['web', 'ios', 'android'],
   userInterfaceStyle: 'automatic',
-  web: { favicon: '../assets/icon.png' },
+  web: { favicon: require.resolve('../assets/icon.png') },
 };
 
 export default config;
