@@ -8,7 +8,7 @@ import type { Services } from '@server/services';
 import { HOST, PORTS, urlOf } from './addresses';
 import { type RecordedPush, recordingSender } from './standIns/pushRecorder';
 
-export const EMULATOR_ENV = {
+const EMULATOR_ENV = {
   FIRESTORE_EMULATOR_HOST: `${HOST}:${PORTS.firestore}`,
   FIREBASE_AUTH_EMULATOR_HOST: `${HOST}:${PORTS.auth}`,
   // Without this, firebase-admin looks for a cloud metadata server.

@@ -26,7 +26,7 @@ export interface User {
   deletionRequestedAt: Instant | null;
 }
 
-export const MAX_AREAS = 10;
+const MAX_AREAS = 10;
 export const MAX_PORTFOLIO_PHOTOS = 12;
 
 const personName = requiredText(40);

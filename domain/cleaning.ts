@@ -5,7 +5,7 @@ import type { Day, Instant, TimeOfDay } from './time';
 
 export const DEFAULT_WINDOW = { windowStart: '11:00', windowEnd: '15:00' } as const;
 
-export const NOT_STARTED = ['unassigned', 'requested', 'accepted'] as const;
+const NOT_STARTED = ['unassigned', 'requested', 'accepted'] as const;
 export const OPEN = [...NOT_STARTED, 'in_progress'] as const;
 export type Status = (typeof OPEN)[number] | 'done' | 'cancelled';
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-export const MAX_FEE = 1_000_000;
+const MAX_FEE = 1_000_000;
 
 /** Why an input was rejected. Schemas carry these as their messages and the app translates them. */
 export const FIELD_ERRORS = [

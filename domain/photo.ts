@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { day, id } from './fields';
 import { type Instant, MINUTE } from './time';
 
-export const LONG_EDGE = 1600;
+const LONG_EDGE = 1600;
 /** The largest original that the app will open. */
 export const MAX_ORIGINAL_BYTES = 40 * 1024 * 1024;
 /** The largest resized photo that the server will store. */

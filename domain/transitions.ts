@@ -4,7 +4,7 @@ import { Refusal, type RefusalReason } from './refusal';
 export type CleaningEvent =
   'request' | 'release' | 'accept' | 'start' | 'finish' | 'cancel' | 'revive' | 'abandon';
 
-export const TRANSITIONS: Record<Status, Partial<Record<CleaningEvent, Status>>> = {
+const TRANSITIONS: Record<Status, Partial<Record<CleaningEvent, Status>>> = {
   unassigned: { request: 'requested', cancel: 'cancelled' },
   requested: { request: 'requested', release: 'unassigned', accept: 'accepted', cancel: 'cancelled' },
   accepted: { request: 'requested', release: 'unassigned', start: 'in_progress', cancel: 'cancelled' },

@@ -58,7 +58,7 @@ const dark: Colors = {
   shadow: '#00000059',
 };
 
-export const PALETTES = { light, dark };
+const PALETTES = { light, dark };
 
 export const space = { xs: 4, sm: 8, md: 12, lg: 20, xl: 28, xxl: 36 } as const;
 export const radius = { sm: 6, md: 12, lg: 18, xl: 26, full: 999 } as const;

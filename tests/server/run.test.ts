@@ -138,10 +138,12 @@ test('nobody outside a cleaning gets its photos, even by naming them in their ow
   expect(await refusalOf(world.call(world.stranger, 'uploadPhoto', overwrite))).toBe('not_yours');
 });
 
-test('a portfolio is for its manager and for hosts, until deletion is requested', async () => {
+test('a portfolio photo is for its manager, and for hosts while the profile shows it and until deletion is requested', async () => {
   const world = await furnish(await createWorld());
   const sees = async (name) =>
     'portfolio' in (await world.call(world[name], 'photoLinks', { photoIds: ['portfolio'] }));
+  expect(await Promise.all(['manager', 'host', 'backup'].map(sees))).toEqual([true, false, false]);
+  await world.db.doc(`managerProfiles/${world.manager}`).update({ portfolioIds: ['portfolio'] });
   expect(await Promise.all(['manager', 'host', 'backup'].map(sees))).toEqual([true, true, false]);
   await world.call(world.manager, 'requestDeletion', { confirmed: true });
   expect(await sees('host')).toBe(false);

@@ -4,20 +4,19 @@ import type { Photo } from '@domain/photo';
 import type { Caller, Handler } from '../callable';
 import { read, readMany } from '../data/collections';
 
-async function maySee(db: Firestore, caller: Caller, { target, ownerId }: Photo): Promise<boolean> {
-  if (target.kind === 'chat') {
-    return (await read(db, 'threads', target.threadId))?.memberIds.includes(caller.id) ?? false;
-  }
+/** Those that the caller may see, of photos that share an owner and a target. */
+async function visible(db: Firestore, caller: Caller, photos: [Photo, ...Photo[]]): Promise<Photo[]> {
+  const [{ target, ownerId }] = photos;
+  if (target.kind === 'chat')
+    return (await read(db, 'threads', target.threadId))?.memberIds.includes(caller.id) ? photos : [];
   if (target.kind === 'portfolio') {
-    if (ownerId === caller.id) return true;
-    return (
-      ownerId !== null &&
-      caller.roles.includes('host') &&
-      (await read(db, 'managerProfiles', ownerId))?.hidden === false
-    );
+    if (ownerId === caller.id) return photos;
+    const profile = ownerId && caller.roles.includes('host') && (await read(db, 'managerProfiles', ownerId));
+    const shown = profile && !profile.hidden ? [profile.photoId, ...profile.portfolioIds] : [];
+    return photos.filter(({ id }) => shown.includes(id));
   }
   const cleaning = await read(db, 'cleanings', target.cleaningId);
-  return [cleaning?.hostId, cleaning?.managerId].includes(caller.id);
+  return [cleaning?.hostId, cleaning?.managerId].includes(caller.id) ? photos : [];
 }
 
 /** The right to a link comes from the upload record, never from a client's document that names the photo. */
@@ -25,16 +24,11 @@ export const photoLinks: Handler<'photoLinks'> = async ({ db, media }, caller, {
   const photos = [...(await readMany(db, 'photos', photoIds)).values()]
     .map(({ value }) => value)
     .filter(({ stored }) => stored);
-  const links: Record<string, string> = {};
-  await Promise.all(
-    [...groupBy(photos, ({ ownerId, target }) => JSON.stringify([ownerId, target])).values()].map(
-      async (group) => {
-        if (!(await maySee(db, caller, group[0]))) return;
-        await Promise.all(
-          group.map(async (photo) => (links[photo.id] = await media.urlFor(photo.storageKey))),
-        );
-      },
+  const groups = [...groupBy(photos, ({ ownerId, target }) => JSON.stringify([ownerId, target])).values()];
+  const allowed = (await Promise.all(groups.map((group) => visible(db, caller, group)))).flat();
+  return Object.fromEntries(
+    await Promise.all(
+      allowed.map(async ({ id, storageKey }) => [id, await media.urlFor(storageKey)] as const),
     ),
   );
-  return links;
 };

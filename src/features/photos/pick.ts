@@ -25,12 +25,13 @@ async function choose(origin: PhotoOrigin): Promise<ImagePicker.ImagePickerAsset
 }
 
 /** Drawing the picture afresh turns it upright and leaves its metadata, location included, behind. */
-async function shrink(uri: string): Promise<string> {
-  const context = ImageManipulator.manipulate(uri);
-  const original = await context.renderAsync();
-  const resized = await context.resize(fitLongEdge(original)).renderAsync();
+async function shrink(asset: ImagePicker.ImagePickerAsset): Promise<string> {
+  const context = ImageManipulator.manipulate(asset.uri);
+  // The picker reports the upright size, or 0 where the system gave it none.
+  const size = asset.width > 0 ? asset : await context.renderAsync();
+  const resized = await context.resize(fitLongEdge(size)).renderAsync();
   const { base64 } = await resized.saveAsync({ format: SaveFormat.JPEG, compress: 0.8, base64: true });
-  for (const held of [original, resized, context]) held.release();
+  for (const held of [resized, context]) held.release();
   if (!base64) throw new LocalProblem('photo_broken');
   return base64;
 }
@@ -41,7 +42,7 @@ async function pick(origin: PhotoOrigin): Promise<{ photoId: string; base64: str
     const asset = await choose(origin);
     if (!asset) return null;
     if ((asset.fileSize ?? 0) > MAX_ORIGINAL_BYTES) throw new LocalProblem('photo_too_large');
-    return { photoId: randomUUID(), base64: await shrink(asset.uri) };
+    return { photoId: randomUUID(), base64: await shrink(asset) };
   } catch (error) {
     throw error instanceof LocalProblem ? error : new LocalProblem('photo_broken');
   }

@@ -55,7 +55,7 @@ export function HostHomeScreen(): ReactElement {
 
   const header = (
     <HomeHeader next={next}>
-      <HostBanners places={places ?? []} />
+      {places && <HostBanners places={places} />}
       <Row>
         <Column fill>
           <Segments values={VIEWS} value={view} onChange={setView} labelOf={(each) => t(`home.${each}`)} />
