@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { Timestamp } from 'firebase-admin/firestore';
 import { applicationId } from '@domain/jobs';
-import { addDays, type Day, dayOf, daysBetween, HOUR, instantOf, type TimeOfDay } from '@domain/time';
+import { addDays, type Day, dayOf, daysBetween, HOUR, instantOf, MINUTE, type TimeOfDay } from '@domain/time';
 import { readAll, table } from '@server/data/collections';
 import {
   addPerson,
@@ -93,6 +93,13 @@ async function seedTalkAndJobs(
     .create({ ...common, id, postingId, managerId: backup.id, status: 'pending', message });
 }
 
+async function openOlderNotices({ services: { db } }: Backend): Promise<void> {
+  const { docs } = await table(db, 'inbox')
+    .where('createdAt', '<', Date.now() - 6 * HOUR)
+    .get();
+  for (const row of docs) await row.ref.update({ openedAt: row.data().createdAt + 12 * MINUTE });
+}
+
 /** Lives through the last three days with the real functions, so that all that is seeded is what the product would hold. */
 export async function seed(backend: Backend): Promise<void> {
   const { db } = backend.services;
@@ -107,6 +114,12 @@ export async function seed(backend: Backend): Promise<void> {
     manager: await enrol(LOGINS.manager),
     backup: await enrol(LOGINS.backup),
   };
+  for (const { id } of Object.values(people))
+    await callAs(backend, id, 'registerPushToken', {
+      token: `seeded-${id}`,
+      platform: 'ios',
+      language: 'en',
+    });
   await seedProfile(backend, people.manager, 'Five years in hotel housekeeping. I bring my own equipment.');
   await seedProfile(backend, people.backup, 'Careful with hanok floors and paper doors.');
 
@@ -176,5 +189,6 @@ export async function seed(backend: Backend): Promise<void> {
   }
   await advanceClock(backend.functions, Date.now());
   setClockOffset(0);
+  await openOlderNotices(backend);
   await seedTalkAndJobs(backend, people, loft, today);
 }

@@ -63,7 +63,8 @@ test('acceptance check 6: finishing builds the report and requests the next clea
   await tab(manager, 'Bedroom').click();
   await pickPhoto(manager, 'Add photo', sidewaysPhoto());
   await expectPhoto(manager, 'Before photo', '1200x1600');
-  await tap(manager, 'Start');
+  // Finishing too soon leads back to what is missing.
+  await tap(manager, 'Start', 'Next', 'Next', 'Next', 'Finish');
   await tick(manager, 'bedding', 'Vacuum', 'shower', 'towels', 'fridge', 'recycling');
   await tap(manager, 'Next', 'One more missing: Toilet paper', 'One more missing: Toilet paper', 'Next');
   await addPhoto(manager, 'after');

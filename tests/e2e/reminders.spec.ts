@@ -22,6 +22,8 @@ test('acceptance check 7: at 18:00 host and manager each get one reminder', asyn
     await expect(button(page, /^Cleaning tomorrow/)).toHaveText([
       /18:00.*Hongdae Loft · Wed, Sep 2 · 11:00–15:00/,
     ]);
+    await tap(page, 'Mark all read', 'Back');
+    await expect(button(page, 'Inbox')).toBeVisible();
   }
 });
 
@@ -41,7 +43,7 @@ test('a reminder goes from 18:00 to the manager tapping it, and the host sees "O
 
   await world.advanceTo('2026-09-01 18:00');
   await expect(reminder).toContainText('Sent');
-  await expect(card(host, 'Day before: You')).toContainText(/In the inbox only.*Muted/);
+  await expect(card(host, 'Day before: You')).toContainText(/Inbox only.*Muted/);
 
   await tap(manager, /^Cleaning tomorrow/);
   await expect(card(manager, 'Summary')).toContainText(/Hongdae Loft.*Accepted/);

@@ -142,8 +142,10 @@ test('a portfolio photo is for its manager, and for hosts while the profile show
   const world = await furnish(await createWorld());
   const sees = async (name) =>
     'portfolio' in (await world.call(world[name], 'photoLinks', { photoIds: ['portfolio'] }));
+  const show = (portfolioIds) => world.db.doc(`managerProfiles/${world.manager}`).update({ portfolioIds });
+  await show([]);
   expect(await Promise.all(['manager', 'host', 'backup'].map(sees))).toEqual([true, false, false]);
-  await world.db.doc(`managerProfiles/${world.manager}`).update({ portfolioIds: ['portfolio'] });
+  await show(['portfolio']);
   expect(await Promise.all(['manager', 'host', 'backup'].map(sees))).toEqual([true, true, false]);
   await world.call(world.manager, 'requestDeletion', { confirmed: true });
   expect(await sees('host')).toBe(false);

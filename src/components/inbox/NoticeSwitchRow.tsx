@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Switch } from 'react-native';
+import { Platform, Switch } from 'react-native';
 import type { NoticeSwitch } from '@domain/account';
 import { saveNoticeSwitch } from '@/api/users';
 import { MenuRow } from '@/components/ui/MenuRow';
@@ -27,6 +27,7 @@ export function NoticeSwitchRow({ name }: { name: NoticeSwitch }): ReactElement 
         hitSlop={space.md}
         trackColor={{ true: colors.primary, false: colors.outline }}
         thumbColor={colors.onHero}
+        {...Platform.select({ web: { activeThumbColor: colors.onHero } })}
       />
     </MenuRow>
   );

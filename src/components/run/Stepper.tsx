@@ -47,9 +47,13 @@ export function Stepper(inHand: RunInHand): ReactElement {
     : (placeChecklist ?? []).map(({ id, zone, label }) => ({ id, zone, label }));
   const refused = queued.find((item) => item.refusal);
 
+  function finish(): void {
+    if (!take({ type: 'finish' })) setStep(unanswered(run).length > 0 ? 'checklist' : 'after');
+  }
+
   function mainButton(): ButtonProps {
     if (finished) return { label: t('common.done'), onPress: navigation.goBack };
-    if (step === 'finish') return { label: t('run.finish'), onPress: () => take({ type: 'finish' }) };
+    if (step === 'finish') return { label: t('run.finish'), onPress: finish };
     if (started) return { label: t('common.next'), onPress: () => go(1) };
     return {
       label: t('run.start'),

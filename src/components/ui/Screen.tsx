@@ -70,8 +70,8 @@ export function Inset({ children }: { children: ReactNode }): ReactElement {
 
 const useStyles = themedStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background },
-  header: { minHeight: 64, padding: space.sm },
-  tabHeader: { paddingLeft: space.lg, paddingRight: space.md },
+  header: { minHeight: 64, padding: space.sm, paddingRight: space.lg },
+  tabHeader: { paddingLeft: space.lg },
   body: { gap: space.md, padding: space.lg, paddingTop: space.xs },
   inset: { gap: space.md, paddingHorizontal: space.lg, paddingBottom: space.sm },
   footer: {

@@ -27,7 +27,7 @@ export function Segments<Value extends string>({
           role="tab"
           aria-selected={each === value}
           onPress={() => onChange(each)}
-          style={[styles.segment, each === value && styles.selected]}
+          style={[styles.segment, values.length === 4 && styles.half, each === value && styles.selected]}
         >
           <Text variant="label" color={each === value ? 'onPrimary' : 'neutral'} center>
             {labelOf(each)}
@@ -53,5 +53,6 @@ const useStyles = themedStyles((colors) => ({
     borderWidth: space.xs,
     borderColor: colors.neutralTint,
   },
+  half: { flexBasis: '50%' },
   selected: { backgroundColor: colors.primary },
 }));

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Text as NativeText, type TextProps } from 'react-native';
+import { Platform, Text as NativeText, type TextProps } from 'react-native';
 import { type ColorName, type, useColors } from '@/theme';
 
 interface Props extends TextProps {
@@ -9,6 +9,9 @@ interface Props extends TextProps {
   /** Takes the free width of a row, and wraps within it. */
   fill?: boolean;
 }
+
+// A browser would break a line in the middle of a Korean word.
+const WHOLE_WORDS = Platform.select<object>({ web: { wordBreak: 'keep-all' } });
 
 export function Text({
   variant = 'body',
@@ -23,6 +26,7 @@ export function Text({
     <NativeText
       lineBreakStrategyIOS="hangul-word"
       style={[
+        WHOLE_WORDS,
         type[variant],
         { color: colors[color] },
         center && { textAlign: 'center' },

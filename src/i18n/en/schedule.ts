@@ -88,7 +88,7 @@ export const schedule = {
     title: 'Reminders',
     day_before: 'Day before',
     day_of: 'On the day',
-    inboxOnly: 'In the inbox only · {{when}}',
+    inboxOnly: 'Inbox only · {{when}}',
     state: {
       scheduled: 'Scheduled',
       pending: 'Sending',
@@ -117,6 +117,7 @@ export const schedule = {
     title: 'Inbox',
     bell: 'Inbox, {{unread}} unread',
     unread: 'Unread',
+    readAll: 'Mark all read',
     empty: 'Nothing yet',
     emptyBody: 'Requests, reminders and changes are kept here, with or without push.',
     channel: 'Cleanings',

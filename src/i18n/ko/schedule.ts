@@ -119,6 +119,7 @@ export const schedule: typeof english = {
     title: '알림함',
     bell: '알림함, 안 읽은 알림 {{unread}}개',
     unread: '안 읽음',
+    readAll: '모두 읽음',
     empty: '아직 알림이 없어요',
     emptyBody: '요청, 알림, 변경 사항이 푸시와 상관없이 여기에 남아요.',
     channel: '청소',

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { dayOf } from '@domain/time';
-import { inboxSource } from '@/api/notices';
+import { inboxSource, markOpened } from '@/api/notices';
 import { InboxCard } from '@/components/inbox/InboxCard';
 import { Blank } from '@/components/ui/Blank';
+import { Button } from '@/components/ui/Button';
 import { Column } from '@/components/ui/layout';
 import { List } from '@/components/ui/List';
 import { Screen } from '@/components/ui/Screen';
@@ -15,8 +16,16 @@ import { nearDayText } from '@/i18n/format';
 export function InboxScreen(): ReactElement {
   const { user } = useMember();
   const rows = usePaged((max) => inboxSource(user.id, max));
+  const unread = rows.data?.filter(({ openedAt }) => openedAt === null) ?? [];
+  const readAll = unread.length > 0 && (
+    <Button
+      look="plain"
+      label={t('inbox.readAll')}
+      onPress={() => unread.forEach(({ id }) => markOpened(id))}
+    />
+  );
   return (
-    <Screen title={t('inbox.title')}>
+    <Screen title={t('inbox.title')} actions={readAll}>
       <List
         live={rows}
         empty={<Blank icon="notifications-outline" title={t('inbox.empty')} body={t('inbox.emptyBody')} />}
