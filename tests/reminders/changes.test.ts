@@ -174,6 +174,22 @@ describe('a notice that waits for a retry', () => {
     expect(world.titlesTo(world.manager)).toEqual(['Cleaning cancelled']);
   });
 
+  test('is dropped if it is a request to a manager since taken off', async () => {
+    const world = await whileGatewayIsDown(async ({ reassign, addCleaning, backup }) =>
+      reassign(await addCleaning('2027-03-05'), backup),
+    );
+    expect(world.titlesTo(world.manager)).toEqual(['No longer your cleaning']);
+  });
+
+  test('is dropped if it is a request since made again', async () => {
+    const world = await whileGatewayIsDown(async ({ reassign, addCleaning, manager, wait }) => {
+      const cleaning = await addCleaning('2027-03-05');
+      wait(MINUTE);
+      await reassign(cleaning, manager);
+    });
+    expect(world.titlesTo(world.manager)).toEqual(['Cleaning request']);
+  });
+
   test('is dropped if it is a request since answered', async () => {
     const world = await whileGatewayIsDown(({ accepted }) => accepted('2027-03-05'));
     expect(world.pushes).toEqual([]);

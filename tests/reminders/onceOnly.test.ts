@@ -153,6 +153,18 @@ test('editing the fee, the name or the note sends nothing again', async () => {
   await expectOneEach(world);
 });
 
+test('a run that adds a new manager to a reminder does not resend what another worker is sending', async () => {
+  const world = await createWorld();
+  const cleaning = await world.accepted('2027-03-02');
+  world.setTime('2027-03-01 18:00');
+  const first = await freezeAt(world, 'before send');
+  await world.reassign(cleaning, world.backup);
+  await world.run('sendReminders');
+  await first.resume();
+  await world.run('sweepOutbox', '2027-03-01 18:01');
+  for (const userId of [world.host, world.backup]) expect(remindersTo(world, userId)).toHaveLength(1);
+});
+
 describe('expiry', () => {
   test('nobody is told "tomorrow" on the day, whether the tick was missed or interrupted', async () => {
     const world = await createWorld();
@@ -175,6 +187,10 @@ describe('expiry', () => {
     const later = await world.addCleaning('2027-03-02', { windowEnd: '13:01' });
     await world.run('sweepOutbox', '2027-03-02 13:00');
     expect(remindersTo(world, world.host).map(({ data }) => data.cleaningId)).toEqual([later.id]);
+    expect((await reminderRows(world)).map(({ subject }) => subject.cleaning.id)).toEqual([
+      later.id,
+      later.id,
+    ]);
   });
 });
 
