@@ -100,7 +100,7 @@ export async function renderPage({ services, calendars, pushes, switches }: Back
         .join(''),
     )}
     <h2>Latest pushes</h2>
-    <p>A person gets pushes once they have signed in. <a href="/">Refresh</a><table>${pushRows.join('')}</table>
+    <p>A push also shows in the window where its person last signed in. <a href="/">Refresh</a><table>${pushRows.join('')}</table>
     <h2>Sample calendars</h2>
     ${form('sync', button('Sync all feeds now'))}${calendarSections.join('')}
     <h2>Faults</h2>

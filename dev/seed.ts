@@ -190,5 +190,6 @@ export async function seed(backend: Backend): Promise<void> {
   await advanceClock(backend.functions, Date.now());
   setClockOffset(0);
   await openOlderNotices(backend);
+  backend.pushes.length = 0;
   await seedTalkAndJobs(backend, people, loft, today);
 }
