@@ -147,3 +147,27 @@ test('a host adds a cleaning by hand and cancels it, and its manager sees both',
   await expect(card(manager, 'Summary')).toContainText('The host cancelled it.');
   await expect(card(host, 'Day before: Park Jisoo')).toContainText(/The cleaning was cancelled.*Skipped/);
 });
+
+test('archiving and unlinking cancel after a confirmation, and restoring brings the cleaning back', async ({
+  world,
+  phone,
+}) => {
+  await world.control('calendars/kept', { checkIn: '2026-09-02', checkOut: '2026-09-04' });
+  await world.addPlace();
+  const [host, manager] = [await phone(world.host), await phone(world.manager)];
+  const request = card(manager, 'Request: Hongdae Loft, Fri, Sep 4');
+  await tap(host, 'Link a calendar');
+  await syncLink(host, calendarUrl('kept'));
+  await expect(request).toBeVisible();
+
+  await tap(host, 'Archive');
+  await confirm(host, 'Archive');
+  await expect(request).toBeHidden();
+  await tap(host, /^Archived/);
+  await tap(request, /^Hongdae Loft/);
+
+  await tap(host, 'Unlink calendar');
+  await confirm(host, 'Unlink calendar');
+  await expect(card(manager, 'Summary')).toContainText('The calendar was unlinked.');
+  await expect(field(host, 'Calendar feed URL')).toHaveValue('');
+});

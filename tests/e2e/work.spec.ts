@@ -6,6 +6,14 @@ import { button, card, field, pickPhoto, tab, tap, text } from '../../dev/browse
 import { drawRoom } from '../../dev/drawRoom';
 import { choose, confirm, expectPhoto, test } from './fixtures';
 
+async function postJob(host, region) {
+  await tap(host, 'Post a job');
+  await choose(host, host, 'Region', region);
+  await field(host, 'Fee per cleaning (₩)').fill('45,000');
+  await field(host, 'Description').fill('Three checkouts a week');
+  await tap(host, 'Post', new RegExp(`^${region}.*Open`));
+}
+
 test('acceptance check 9: two done cleanings and an outside one make 110,000', async ({ world, phone }) => {
   const place = await world.addPlace();
   for (const date of ['2026-09-01', '2026-09-30', '2026-10-01']) {
@@ -47,11 +55,7 @@ test('acceptance check 11: a chosen applicant fills the posting and becomes the 
   await world.addPlace({ dedicatedManagerId: null, backupManagerId: null });
   const [host, manager] = [await phone(world.host), await phone(world.manager)];
   await tab(host, 'Jobs').click();
-  await tap(host, 'Post a job');
-  await choose(host, host, 'Region', 'Jongno');
-  await field(host, 'Fee per cleaning (₩)').fill('45,000');
-  await field(host, 'Description').fill('Three checkouts a week');
-  await tap(host, 'Post', /^Jongno.*Open/);
+  await postJob(host, 'Jongno');
 
   await tab(manager, 'Jobs').click();
   await expect(text(manager, 'No postings in your areas')).toBeVisible();
@@ -156,4 +160,14 @@ test('older messages and older cleanings load on scrolling', async ({ world, pho
   await tab(host, 'Chat').click();
   await tap(host, /^About the place/);
   await scrollTo(text(host, 'Line 30'), text(host, 'Line 1'), -2000);
+});
+
+test('a posting that its host closes leaves the job board', async ({ world, phone }) => {
+  const [host, manager] = [await phone(world.host), await phone(world.manager)];
+  for (const page of [host, manager]) await tab(page, 'Jobs').click();
+  await postJob(host, 'Mapo');
+  await expect(button(manager, 'Apply')).toBeVisible();
+  await tap(host, 'Close posting');
+  await confirm(host, 'Close posting');
+  await expect(text(manager, 'No postings in your areas')).toBeVisible();
 });
