@@ -5,7 +5,7 @@ import { Option } from '@/components/ui/Option';
 import { Inset } from '@/components/ui/Screen';
 import { Sheet } from '@/components/ui/Sheet';
 import { t } from '@/i18n';
-import { EXACT_TEXT, Input } from './TextField';
+import { SearchInput } from './TextField';
 
 export interface Choices {
   /** The ids that match what has been typed. */
@@ -30,14 +30,7 @@ export function ChoiceSheet({ title, choices, chosen, onChoose, onClose }: Props
   return (
     <Sheet tall title={title} onClose={onClose}>
       <Inset>
-        <Input
-          bare
-          label={t('common.search')}
-          placeholder={t('common.search')}
-          value={text}
-          onChangeText={setText}
-          {...EXACT_TEXT}
-        />
+        <SearchInput label={t('common.search')} value={text} onChangeText={setText} />
       </Inset>
       <List
         live={{ data: choices.search(text).map((id) => ({ id })) }}

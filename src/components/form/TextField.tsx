@@ -56,3 +56,7 @@ export function TextField<Values extends FieldValues, Output>({
 export const EXACT_TEXT = { autoCapitalize: 'none', autoCorrect: false } as const;
 export const FEE_INPUT = { inputMode: 'numeric', placeholder: '40,000' } as const;
 export const EMAIL_INPUT = { ...EXACT_TEXT, inputMode: 'email', autoComplete: 'email' } as const;
+
+export function SearchInput(props: InputProps): ReactElement {
+  return <Input bare placeholder={props.label} {...EXACT_TEXT} {...props} />;
+}

@@ -1,6 +1,6 @@
 import { type ReactElement, useDeferredValue, useState } from 'react';
 import { managersSource } from '@/api/users';
-import { EXACT_TEXT, Input } from '@/components/form/TextField';
+import { SearchInput } from '@/components/form/TextField';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Blank } from '@/components/ui/Blank';
@@ -36,14 +36,7 @@ export function ManagerPicker({ title, region, onPick, onClear, onClose }: Props
   return (
     <Sheet tall title={title} onClose={onClose}>
       <Inset>
-        <Input
-          bare
-          label={t('managers.search')}
-          placeholder={t('managers.search')}
-          value={name}
-          onChangeText={setName}
-          {...EXACT_TEXT}
-        />
+        <SearchInput label={t('managers.search')} value={name} onChangeText={setName} />
         {region ? (
           <Segments
             values={[region, '']}
