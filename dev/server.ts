@@ -1,9 +1,8 @@
-import { once } from 'node:events';
-import type { Server } from 'node:http';
 import express, { json, Router, urlencoded } from 'express';
 import { z } from 'zod';
 import { day } from '@domain/fields';
-import { HOST, PORTS } from './addresses';
+import { PORTS } from './addresses';
+import { listen } from './listen';
 import type { PhoneReport } from './app/phone';
 import { advanceClock, runJob } from './jobs';
 import { renderPage } from './page';
@@ -50,9 +49,9 @@ const controls = (backend: Backend): Router =>
     .use((_request, response) => response.redirect(303, '/'));
 
 /** Serves the stand-ins to the emulator's workers and to the app, and the dev page to people. */
-export async function serveStandIns(backend: Backend): Promise<Server> {
+export async function serveStandIns(backend: Backend): Promise<void> {
   const { pushes, calendars, switches } = backend;
-  const server = express()
+  const app = express()
     .get('/', async (_request, response) => response.send(await renderPage(backend)))
     .use('/controls', controls(backend))
     .get('/calendars/:name.ics', ({ params }, response) => {
@@ -72,8 +71,6 @@ export async function serveStandIns(backend: Backend): Promise<Server> {
       response.set('Access-Control-Allow-Origin', '*').json(report);
     })
     .use('/media', (_request, response, next) => (switches.storage ? next() : response.sendStatus(503)))
-    .use(mediaRoutes(backend.media))
-    .listen(PORTS.standIns, HOST);
-  await once(server, 'listening');
-  return server;
+    .use(mediaRoutes(backend.media));
+  await listen(app, PORTS.standIns);
 }

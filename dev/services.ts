@@ -35,6 +35,9 @@ export function devServices(
   };
 }
 
+/** An emulator project with nothing in it. */
+export const freshProject = (): string => `demo-${randomUUID().slice(0, 13)}`;
+
 export async function emptyProject(projectId: string): Promise<void> {
   const [project, request] = [`/emulator/v1/projects/${projectId}`, { method: 'DELETE' }];
   await fetch(`${urlOf('firestore')}${project}/databases/(default)/documents`, request);

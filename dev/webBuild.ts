@@ -3,7 +3,8 @@ import { join } from 'node:path';
 import express, { static as serveFolder } from 'express';
 import { ROOT } from '../scripts/bundleFunctions';
 import { EXPO_ENV, expoCommand } from '../scripts/expo';
-import { HOST, PORTS } from './addresses';
+import { PORTS } from './addresses';
+import { listen } from './listen';
 import { launch, logTo } from './processes';
 
 /** Exports the dev entry as an optimised web build, and serves it at the app's address. */
@@ -19,9 +20,8 @@ export async function serveWebBuild(): Promise<void> {
   if (code !== 0) throw new Error(`The web build failed. See ${log}.`);
 
   const root = join(ROOT, 'dev', 'dist');
-  const server = express()
+  const app = express()
     .use(serveFolder(root))
-    .use((_request, response) => response.sendFile('index.html', { root }))
-    .listen(PORTS.app, HOST);
-  await once(server, 'listening');
+    .use((_request, response) => response.sendFile('index.html', { root }));
+  await listen(app, PORTS.app);
 }

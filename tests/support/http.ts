@@ -1,14 +1,12 @@
-import { once } from 'node:events';
-import { createServer } from 'node:http';
 import { onTestFinished } from 'vitest';
+import { listen } from '../../dev/listen';
 
 /** Serves `handler` on a free loopback port until the test ends, and returns its origin. */
 export async function serve(handler) {
-  const server = createServer(handler).listen(0, '127.0.0.1');
-  await once(server, 'listening');
+  const { server, origin } = await listen(handler);
   onTestFinished(() => {
     server.close();
     server.closeAllConnections();
   });
-  return `http://127.0.0.1:${server.address().port}`;
+  return origin;
 }

@@ -3,6 +3,7 @@ import { expect, onTestFinished } from 'vitest';
 import { read, readAll, table } from '@server/data/collections';
 import { addPerson, addPlace, answer, callAs, cleaningsAt } from '../../dev/actors';
 import { runJob } from '../../dev/jobs';
+import { freshProject } from '../../dev/services';
 import { createBackend } from '../../dev/standIns';
 import { airbnbCalendar } from '../../dev/standIns/calendars';
 import { indexUsage } from './indexes';
@@ -13,7 +14,7 @@ import { seoul } from './schedule';
  * sets. It starts with a host, two managers who all have phones, and one place.
  */
 export async function createWorld(startsAt = '2027-03-01 09:00') {
-  const projectId = `demo-${randomUUID().slice(0, 13)}`;
+  const projectId = freshProject();
   let now = seoul(startsAt);
   const backend = createBackend(projectId, { now: () => now });
   const { db } = backend.services;
