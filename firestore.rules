@@ -22,8 +22,8 @@ service cloud.firestore {
     function isMe(userId) {
       return request.auth != null && userId == me() && isActive();
     }
-    function isHostOf(placeId) {
-      return isMe(stored('accommodations', placeId).hostId);
+    function isHostOf(accommodationId) {
+      return isMe(stored('accommodations', accommodationId).hostId);
     }
     function worksAt(place) {
       return isActive()
@@ -32,9 +32,9 @@ service cloud.firestore {
     function isPartyTo(document) {
       return isMe(document.hostId) || isMe(document.managerId);
     }
-    function mayEnter(placeId) {
-      let changedAt = exists(pathOf('accessInfo', placeId)) ? stored('accessInfo', placeId).changedAt.toMillis() : 0;
-      return isActive() && changedAt <= stored('schedules', placeId).access.readers[me()];
+    function mayEnter(accommodationId) {
+      let changedAt = exists(pathOf('accessInfo', accommodationId)) ? stored('accessInfo', accommodationId).changedAt.toMillis() : 0;
+      return isActive() && changedAt <= stored('schedules', accommodationId).access.readers[me()];
     }
 
     function incoming() {
@@ -92,7 +92,7 @@ service cloud.firestore {
       allow get: if isMe(userId);
     }
 
-    match /accommodations/{placeId} {
+    match /accommodations/{accommodationId} {
       function hostFields() {
         return ['name', 'region', 'feeAmount', 'dedicatedManagerId', 'backupManagerId', 'archived'];
       }
@@ -102,49 +102,49 @@ service cloud.firestore {
           && (place.backupManagerId == null || isId(place.backupManagerId));
       }
       function mayReadLists() {
-        return isHostOf(placeId) || worksAt(stored('accommodations', placeId));
+        return isHostOf(accommodationId) || worksAt(stored('accommodations', accommodationId));
       }
 
       allow read: if isMe(resource.data.hostId);
       allow get: if worksAt(resource.data);
-      allow create: if hasRole('host') && incoming().hostId == me() && isId(placeId) && isValidPlace(incoming())
-        && hasExactly(placeId, hostFields().concat(['hostId', 'syncStatus', 'syncError', 'lastSyncAt', 'syncDigest', 'emptySince']))
+      allow create: if hasRole('host') && incoming().hostId == me() && isId(accommodationId) && isValidPlace(incoming())
+        && hasExactly(accommodationId, hostFields().concat(['hostId', 'syncStatus', 'syncError', 'lastSyncAt', 'syncDigest', 'emptySince']))
         && incoming().syncStatus == 'none'
         && [incoming().syncError, incoming().lastSyncAt, incoming().syncDigest, incoming().emptySince].hasOnly([null]);
       allow update: if isMe(resource.data.hostId) && changesOnly(hostFields()) && isValidPlace(incoming());
 
       match /checklist/{itemId} {
         allow read: if mayReadLists();
-        allow delete: if isHostOf(placeId);
-        allow create, update: if isHostOf(placeId) && isId(itemId) && hasExactly(itemId, ['zone', 'label', 'order'])
+        allow delete: if isHostOf(accommodationId);
+        allow create, update: if isHostOf(accommodationId) && isId(itemId) && hasExactly(itemId, ['zone', 'label', 'order'])
           && isText(incoming().zone, 1, 40) && isText(incoming().label, 1, 120) && isCount(incoming().order, 199);
       }
 
       match /supplies/{itemId} {
         allow read: if mayReadLists();
-        allow delete: if isHostOf(placeId);
-        allow create, update: if isHostOf(placeId) && isId(itemId) && hasExactly(itemId, ['name', 'minQty', 'order'])
+        allow delete: if isHostOf(accommodationId);
+        allow create, update: if isHostOf(accommodationId) && isId(itemId) && hasExactly(itemId, ['name', 'minQty', 'order'])
           && isText(incoming().name, 1, 60) && isCount(incoming().minQty, 999) && isCount(incoming().order, 99);
       }
     }
 
     // Unlinking cancels cleanings too, so it goes through the server.
-    match /feeds/{placeId} {
-      allow get: if isHostOf(placeId);
-      allow create, update: if isHostOf(placeId) && hasExactly(placeId, ['url'])
+    match /feeds/{accommodationId} {
+      allow get: if isHostOf(accommodationId);
+      allow create, update: if isHostOf(accommodationId) && hasExactly(accommodationId, ['url'])
         && isText(incoming().url, 1, 2000) && incoming().url.matches('(?i)https?://\\S+');
     }
 
-    match /accessInfo/{placeId} {
-      allow get: if isHostOf(placeId) || mayEnter(placeId);
-      allow create, update: if isHostOf(placeId) && hasExactly(placeId, ['address', 'doorCode', 'instructions', 'changedAt'])
+    match /accessInfo/{accommodationId} {
+      allow get: if isHostOf(accommodationId) || mayEnter(accommodationId);
+      allow create, update: if isHostOf(accommodationId) && hasExactly(accommodationId, ['address', 'doorCode', 'instructions', 'changedAt'])
         && isText(incoming().address, 0, 200) && isText(incoming().doorCode, 0, 40) && isText(incoming().instructions, 0, 2000)
         && incoming().changedAt == request.time;
     }
 
-    match /manuals/{placeId} {
-      allow get: if isHostOf(placeId) || mayEnter(placeId);
-      allow create, update: if isHostOf(placeId) && hasExactly(placeId, ['text']) && isText(incoming().text, 0, 20000);
+    match /manuals/{accommodationId} {
+      allow get: if isHostOf(accommodationId) || mayEnter(accommodationId);
+      allow create, update: if isHostOf(accommodationId) && hasExactly(accommodationId, ['text']) && isText(incoming().text, 0, 20000);
     }
 
     match /bookings/{bookingId} {

@@ -7,7 +7,7 @@ import { byStartTime, type Cleaning } from '@domain/cleaning';
 import type { RunPhotoKind } from '@domain/photo';
 import { type AccessInfo, type Accommodation, checklistLine, NEVER_SYNCED } from '@domain/place';
 import type { RunAction } from '@domain/run';
-import { changeSchedule } from '@server/assignment/changeSchedule';
+import { changeSchedule } from '@server/schedule/changeSchedule';
 import { readAll, table } from '@server/data/collections';
 import type { Functions } from '@server/createFunctions';
 import type { Services } from '@server/services';
@@ -79,7 +79,7 @@ export interface Details {
 
 export async function describePlace(
   { services: { db } }: Server,
-  placeId: string,
+  accommodationId: string,
   details: Details,
 ): Promise<void> {
   const batch = db.batch();
@@ -92,20 +92,22 @@ export async function describePlace(
   for (const [list, items] of Object.entries(lists)) {
     items.forEach((item, order) => {
       const id = randomUUID();
-      batch.set(db.doc(`accommodations/${placeId}/${list}/${id}`), { id, order, ...item });
+      batch.set(db.doc(`accommodations/${accommodationId}/${list}/${id}`), { id, order, ...item });
     });
   }
-  batch.set(db.doc(`accessInfo/${placeId}`), {
-    id: placeId,
+  batch.set(db.doc(`accessInfo/${accommodationId}`), {
+    id: accommodationId,
     ...details.access,
     changedAt: FieldValue.serverTimestamp(),
   });
-  batch.set(db.doc(`manuals/${placeId}`), { id: placeId, text: details.manual });
+  batch.set(db.doc(`manuals/${accommodationId}`), { id: accommodationId, text: details.manual });
   await batch.commit();
 }
 
-export const cleaningsAt = async ({ services }: Server, placeId: string): Promise<Cleaning[]> =>
-  (await readAll(table(services.db, 'cleanings').where('accommodationId', '==', placeId))).sort(byStartTime);
+export const cleaningsAt = async ({ services }: Server, accommodationId: string): Promise<Cleaning[]> =>
+  (await readAll(table(services.db, 'cleanings').where('accommodationId', '==', accommodationId))).sort(
+    byStartTime,
+  );
 
 export const answer = (
   backend: Server,

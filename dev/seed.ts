@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { Timestamp } from 'firebase-admin/firestore';
-import { applicationId } from '@domain/jobs';
+import { applicationId } from '@domain/postings';
 import { addDays, type Day, dayOf, daysBetween, HOUR, instantOf, MINUTE, type TimeOfDay } from '@domain/time';
 import { readAll, table } from '@server/data/collections';
 import {
@@ -54,10 +54,10 @@ async function seedProfile(backend: Backend, { id }: Person, bio: string): Promi
   await table(backend.services.db, 'managerProfiles').doc(id).update({ bio, areas, portfolioIds });
 }
 
-async function seedTalkAndJobs(
+async function seedTalkAndPostings(
   { services: { db } }: Backend,
   { host, manager, backup }: People,
-  placeId: string,
+  accommodationId: string,
   today: Day,
 ): Promise<void> {
   const lines = [
@@ -68,7 +68,7 @@ async function seedTalkAndJobs(
     const id = randomUUID();
     const sentAt = Timestamp.fromMillis(Date.now() - hoursAgo * HOUR);
     await db
-      .doc(`threads/${placeId}/messages/${id}`)
+      .doc(`threads/${accommodationId}/messages/${id}`)
       .create({ id, senderId: sender.id, senderName: sender.name, text, photoId: null, sentAt });
   }
 
@@ -168,15 +168,15 @@ export async function seed(backend: Backend): Promise<void> {
       await answer(backend, cleaning, 'accept');
   };
   await acceptRequests();
-  for (const [placeId, days] of [
+  for (const [accommodationId, days] of [
     [loft, -2],
     [hanok, -1],
   ] as const) {
-    const [cleaning] = await cleaningsAt(backend, placeId);
+    const [cleaning] = await cleaningsAt(backend, accommodationId);
     if (!cleaning) throw new Error('The sample calendar made no cleaning.');
     await advanceClock(backend.functions, moment(days, '11:10'));
     await startRun(backend, cleaning);
-    if (placeId === loft)
+    if (accommodationId === loft)
       await takeSteps(backend, cleaning, {
         type: 'shortage',
         supplyItemId: randomUUID(),
@@ -191,5 +191,5 @@ export async function seed(backend: Backend): Promise<void> {
   setClockOffset(0);
   await openOlderNotices(backend);
   backend.pushes.length = 0;
-  await seedTalkAndJobs(backend, people, loft, today);
+  await seedTalkAndPostings(backend, people, loft, today);
 }

@@ -1,4 +1,4 @@
-import { isUnderway } from './cleaning';
+import { isConfirmed } from './cleaning';
 import type { Schedule } from './schedule';
 import { type Day, endOfDay, type Instant } from './time';
 
@@ -33,7 +33,7 @@ export function updateAccess(ledger: AccessLedger, schedule: Schedule, databaseN
     const earlier = holds[id];
     const held = earlier?.managerId === managerId && earlier.date === date ? earlier : undefined;
     delete holds[id];
-    if (managerId && isUnderway(cleaning)) {
+    if (managerId && isConfirmed(cleaning)) {
       const timeLeft = Math.max(0, endOfDay(date) - schedule.now);
       const until = held?.until ?? databaseNow + timeLeft;
       holds[id] = { managerId, date, until: timeLeft > 0 ? until : Math.min(until, databaseNow) };

@@ -1,5 +1,5 @@
 import type { Cleaning } from './cleaning';
-import { present, unique } from './collections';
+import { present, unique } from './lists';
 import { requiredText } from './fields';
 import type { Schedule } from './schedule';
 import type { Day, Instant } from './time';

@@ -70,7 +70,7 @@ export const isNotStarted = ({ status }: HasStatus): boolean => NOT_STARTED.some
 export const isOpen = ({ status }: HasStatus): boolean => OPEN.some((value) => value === status);
 
 /** Accepted by its manager and not finished. */
-export const isUnderway = ({ status }: HasStatus): boolean =>
+export const isConfirmed = ({ status }: HasStatus): boolean =>
   status === 'accepted' || status === 'in_progress';
 
 export const needsHost = ({ unassignedReason }: Cleaning): boolean =>

@@ -3,7 +3,7 @@ import type { Thread } from './chat';
 import type { Cleaning } from './cleaning';
 import type { OutsideCleaning } from './earnings';
 import type { Booking } from './feeds/stays';
-import type { Application, JobPosting } from './jobs';
+import type { Application, Posting } from './postings';
 import type { InboxRow, OutboxEntry } from './notices/outbox';
 import type { AccessInfo, Accommodation, Feed, Manual } from './place';
 import type { Run } from './run';
@@ -24,6 +24,6 @@ export interface Documents {
   inbox: InboxRow;
   threads: Thread;
   outsideCleanings: OutsideCleaning;
-  jobPostings: JobPosting;
+  jobPostings: Posting;
   applications: Application;
 }

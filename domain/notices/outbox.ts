@@ -1,6 +1,6 @@
 import type { NoticeSwitch, Role } from '../account';
 import type { Cleaning } from '../cleaning';
-import { present, unique } from '../collections';
+import { present, unique } from '../lists';
 import type { SyncDoubt } from '../schedule';
 import { type Day, type Instant, MINUTE } from '../time';
 

@@ -1,5 +1,5 @@
 import type { Language } from '../account';
-import { present } from '../collections';
+import { present } from '../lists';
 import { type Day, daysBetween, formatDay } from '../time';
 import { type CleaningFacts, isReminder, type Recipient, type Subject } from './outbox';
 import { PHRASES, type Phrases } from './phrases';

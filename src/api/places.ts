@@ -21,29 +21,31 @@ export const placesSource = (hostId: string): Source<Accommodation[]> =>
     ),
   );
 
-export const feedSource = (placeId: string): Source<Feed | null> => documentSource('feeds', placeId);
+export const feedSource = (accommodationId: string): Source<Feed | null> =>
+  documentSource('feeds', accommodationId);
 
-export const accessSource = (placeId: string): Source<AccessInfo> =>
-  mapSource(documentSource('accessInfo', placeId), (stored) => ({
+export const accessSource = (accommodationId: string): Source<AccessInfo> =>
+  mapSource(documentSource('accessInfo', accommodationId), (stored) => ({
     address: stored?.address ?? '',
     doorCode: stored?.doorCode ?? '',
     instructions: stored?.instructions ?? '',
   }));
 
-export const manualSource = (placeId: string): Source<Manual> =>
-  mapSource(documentSource('manuals', placeId), (stored) => ({ text: stored?.text ?? '' }));
+export const manualSource = (accommodationId: string): Source<Manual> =>
+  mapSource(documentSource('manuals', accommodationId), (stored) => ({ text: stored?.text ?? '' }));
 
 interface Lists {
   checklist: ChecklistItem;
   supplies: SupplyItem;
 }
 
-const listPath = (placeId: string, list: keyof Lists): string => `accommodations/${placeId}/${list}`;
+const listPath = (accommodationId: string, list: keyof Lists): string =>
+  `accommodations/${accommodationId}/${list}`;
 
 export const placeListSource = <List extends keyof Lists>(
-  placeId: string,
+  accommodationId: string,
   list: List,
-): Source<Lists[List][]> => pathSource(listPath(placeId, list), { order: ['order'] });
+): Source<Lists[List][]> => pathSource(listPath(accommodationId, list), { order: ['order'] });
 
 /** Of a known place only the edited fields are written, so that a change made elsewhere meanwhile is kept. */
 export function savePlaces(rows: PlaceRow[], known: PlaceRow[]): Promise<void> {
@@ -58,8 +60,8 @@ export function savePlaces(rows: PlaceRow[], known: PlaceRow[]): Promise<void> {
   });
 }
 
-export const setArchived = (placeId: string, archived: boolean): Promise<void> =>
-  write((batch) => batch.update(ref('accommodations', placeId), { archived }));
+export const setArchived = (accommodationId: string, archived: boolean): Promise<void> =>
+  write((batch) => batch.update(ref('accommodations', accommodationId), { archived }));
 
 export const saveFeed = (feed: Feed): Promise<void> =>
   write((batch) => batch.set(ref('feeds', feed.id), feed));
@@ -72,12 +74,12 @@ export const saveManual = (id: string, manual: Manual): Promise<void> =>
 
 /** Replaces the `stored` items by `items`, in their order. */
 export function savePlaceList<List extends keyof Lists>(
-  placeId: string,
+  accommodationId: string,
   list: List,
   items: (Omit<Lists[List], 'order'> & { id: string })[],
   stored: Lists[List][],
 ): Promise<void> {
-  const path = listPath(placeId, list);
+  const path = listPath(accommodationId, list);
   const keptIds = new Set(items.map(({ id }) => id));
   return write((batch) => {
     items.forEach((item, order) => batch.set(ref(path, item.id), { ...item, order }));

@@ -13,7 +13,7 @@ import { authScreens } from './stacks/auth';
 import { chatScreens } from './stacks/chat';
 import { earningsScreens } from './stacks/earnings';
 import { homeScreens } from './stacks/home';
-import { jobsScreens } from './stacks/jobs';
+import { postingsScreens } from './stacks/postings';
 import { placesScreens } from './stacks/places';
 import { settingsScreens } from './stacks/settings';
 import { Stack } from './stacks/Stack';
@@ -42,7 +42,7 @@ export function RootNavigator(): ReactElement {
               {placesScreens}
               {earningsScreens}
               {chatScreens}
-              {jobsScreens}
+              {postingsScreens}
               {settingsScreens}
             </>
           )}

@@ -13,7 +13,7 @@ const ICONS = {
   Places: 'bed',
   Earnings: 'wallet',
   Chats: 'chatbubbles',
-  Jobs: 'briefcase',
+  Postings: 'briefcase',
   Settings: 'settings',
 } as const;
 

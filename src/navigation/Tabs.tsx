@@ -7,8 +7,8 @@ import { ChatListScreen } from '@/screens/chat/ChatListScreen';
 import { EarningsScreen } from '@/screens/earnings/EarningsScreen';
 import { HostHomeScreen } from '@/screens/home/HostHomeScreen';
 import { ManagerHomeScreen } from '@/screens/home/ManagerHomeScreen';
-import { JobBoardScreen } from '@/screens/jobs/JobBoardScreen';
-import { PostingsScreen } from '@/screens/jobs/PostingsScreen';
+import { BoardScreen } from '@/screens/postings/BoardScreen';
+import { PostingsScreen } from '@/screens/postings/PostingsScreen';
 import { PlacesScreen } from '@/screens/places/PlacesScreen';
 import { SettingsScreen } from '@/screens/settings/SettingsScreen';
 import { guardScreen } from './guardScreen';
@@ -38,7 +38,7 @@ export function Tabs(): ReactElement {
         <Tab.Screen name="Earnings" component={EarningsScreen} />
       )}
       <Tab.Screen name="Chats" component={ChatListScreen} />
-      <Tab.Screen name="Jobs" component={isHost ? PostingsScreen : JobBoardScreen} />
+      <Tab.Screen name="Postings" component={isHost ? PostingsScreen : BoardScreen} />
       <Tab.Screen name="Settings" component={SettingsScreen} />
     </Tab.Navigator>
   );

@@ -3,7 +3,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { Day } from '@domain/time';
 import type { Concern } from '@/api/cleanings';
 
-export type TabRoutes = Record<'Home' | 'Places' | 'Earnings' | 'Chats' | 'Jobs' | 'Settings', undefined>;
+export type TabRoutes = Record<'Home' | 'Places' | 'Earnings' | 'Chats' | 'Postings' | 'Settings', undefined>;
 
 export type Routes = {
   SignIn: undefined;
@@ -14,7 +14,7 @@ export type Routes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   Inbox: undefined;
   Concern: { concern: Concern };
-  AddCleaning: { placeId: string; date: Day } | undefined;
+  AddCleaning: { accommodationId: string; date: Day } | undefined;
   /** `inboxId` names the notice that led here. */
   Cleaning: { cleaningId: string; inboxId?: string };
   Run: { cleaningId: string };
@@ -22,7 +22,7 @@ export type Routes = {
   Report: { cleaningId: string };
   /** `edit` is a place's id or `all`. Without it the editor starts with one blank row. */
   PlaceEditor: { edit: string } | undefined;
-  Place: { placeId: string };
+  Place: { accommodationId: string };
   ChatRoom: { threadId: string };
   /** With an `id` it corrects that cleaning. Without, the other fields fill in a new one. */
   OutsideCleaning: { id?: string; date: Day; placeText?: string; fee?: string };

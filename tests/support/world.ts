@@ -88,10 +88,10 @@ export async function createWorld(startsAt = '2027-03-01 09:00') {
     reassign: ({ id }, managerId) => call(host, 'reassignCleaning', { cleaningId: id, managerId }),
 
     /** `download` gives the feed's body each time that it is fetched. */
-    async link(download, placeId = place) {
-      const url = `https://calendar.example/secret-${placeId}.ics`;
+    async link(download, accommodationId = place) {
+      const url = `https://calendar.example/secret-${accommodationId}.ics`;
       feeds.set(url, download);
-      await table(db, 'feeds').doc(placeId).set({ id: placeId, url });
+      await table(db, 'feeds').doc(accommodationId).set({ id: accommodationId, url });
     },
 
     async sync(...stays) {

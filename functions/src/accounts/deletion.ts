@@ -1,24 +1,24 @@
 import pMap from 'p-map';
 import { SLOTS } from '@domain/place';
-import { changeSchedule } from '../assignment/changeSchedule';
-import { assignAround, EACH_PLACE } from '../assignment/triggers';
+import { changeSchedule } from '../schedule/changeSchedule';
+import { assignAround, EACH_PLACE } from '../schedule/triggers';
 import type { Handler } from '../callable';
 import { updateAll } from '../data/bulk';
 import { each, table } from '../data/collections';
 import { NO_TOKEN } from '../push/tokens';
 import type { Services } from '../services';
 
-function leavePlace(services: Services, placeId: string, userId: string): Promise<void> {
+function leavePlace(services: Services, accommodationId: string, userId: string): Promise<void> {
   return changeSchedule(
     services,
-    placeId,
+    accommodationId,
     ({ place }, writes) => {
       for (const slot of SLOTS) {
         if (place[`${slot}ManagerId`] === userId) place[`${slot}ManagerId`] = null;
       }
       if (place.hostId !== userId) return;
       place.archived = true;
-      writes.push((batch) => batch.delete(table(services.db, 'feeds').doc(placeId)));
+      writes.push((batch) => batch.delete(table(services.db, 'feeds').doc(accommodationId)));
     },
     { actorId: userId },
   );

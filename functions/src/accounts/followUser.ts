@@ -1,5 +1,5 @@
 import type { User } from '@domain/account';
-import { assignAround } from '../assignment/triggers';
+import { assignAround } from '../schedule/triggers';
 import type { Services } from '../services';
 import { withdraw } from './deletion';
 

@@ -1,6 +1,6 @@
 import { randomInt } from 'node:crypto';
 import { type ManagerProfile, nameKeyOf, type User } from '@domain/account';
-import { present, unique } from '@domain/collections';
+import { present, unique } from '@domain/lists';
 import { Refusal } from '@domain/refusal';
 import type { Handler } from '../callable';
 import { readVersioned, table } from '../data/collections';

@@ -1,7 +1,7 @@
 import * as assignment from '@domain/assignment';
 import { Refusal } from '@domain/refusal';
 import * as scheduling from '@domain/schedule';
-import { changeCleaning, changeSchedule } from '../assignment/changeSchedule';
+import { changeCleaning, changeSchedule } from '../schedule/changeSchedule';
 import type { Handler } from '../callable';
 import { read } from '../data/collections';
 import { readAsHost, readAsManager } from './ownership';

@@ -1,11 +1,11 @@
 import { assertStillTheirs } from '@domain/assignment';
-import { type Cleaning, isUnderway } from '@domain/cleaning';
+import { type Cleaning, isConfirmed } from '@domain/cleaning';
 import type { Photo } from '@domain/photo';
 import { Refusal } from '@domain/refusal';
 import { applyStep, emptyRun, type RunStep } from '@domain/run';
 import { type Instant, instantOf } from '@domain/time';
 import { transition } from '@domain/transitions';
-import { changeCleaning } from '../assignment/changeSchedule';
+import { changeCleaning } from '../schedule/changeSchedule';
 import type { Handler } from '../callable';
 import { readMany, readVersioned, table, type Write } from '../data/collections';
 import { retryLostRaces, saveIfUnchanged } from '../data/races';
@@ -16,7 +16,7 @@ import { readAsManager } from './ownership';
 
 /** A finished run passes, so that a step whose reply was lost can be sent again. */
 export function assertRunnable(cleaning: Cleaning, now: Instant): void {
-  if (!isUnderway(cleaning) && cleaning.status !== 'done') throw new Refusal('not_accepted');
+  if (!isConfirmed(cleaning) && cleaning.status !== 'done') throw new Refusal('not_accepted');
   if (now < instantOf(cleaning.date)) throw new Refusal('too_early');
 }
 

@@ -9,7 +9,7 @@ import type {
 } from 'firebase-admin/firestore';
 import type { AccessLedger } from '@domain/access';
 import type { ThreadHead } from '@domain/chat';
-import { unique } from '@domain/collections';
+import { unique } from '@domain/lists';
 import type { Documents } from '@domain/documents';
 import type { Photo } from '@domain/photo';
 import type { Instant } from '@domain/time';

@@ -2,7 +2,7 @@ import pMap from 'p-map';
 import { type Accommodation, type Feed, NEVER_SYNCED } from '@domain/place';
 import { Refusal } from '@domain/refusal';
 import { cancelCleaning, upcoming } from '@domain/schedule';
-import { changeSchedule } from '../assignment/changeSchedule';
+import { changeSchedule } from '../schedule/changeSchedule';
 import type { Handler } from '../callable';
 import { readAsHost } from '../cleanings/ownership';
 import { pages, read, readMany, table, type Versioned } from '../data/collections';

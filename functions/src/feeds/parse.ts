@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
 import ICAL from 'ical.js';
-import { present } from '@domain/collections';
+import { present } from '@domain/lists';
 import { type Platform, platformOf } from '@domain/feeds/platforms';
 import type { Stay } from '@domain/feeds/stays';
 import type { FetchedCalendar } from '@domain/feeds/sync';

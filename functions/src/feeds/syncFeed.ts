@@ -3,7 +3,7 @@ import { applyCalendar, type FetchedCalendar, syncFailed, syncSucceeded } from '
 import { SyncFailure } from '@domain/feeds/syncError';
 import type { Accommodation, Feed, SyncState } from '@domain/place';
 import type { Instant } from '@domain/time';
-import { changeSchedule } from '../assignment/changeSchedule';
+import { changeSchedule } from '../schedule/changeSchedule';
 import { read, readVersioned, table, type Versioned } from '../data/collections';
 import { isLostRace } from '../data/races';
 import type { Services } from '../services';
@@ -67,10 +67,10 @@ export async function syncFeed(
 }
 
 /** False when the place has no feed. */
-export async function syncPlace(services: Services, placeId: string): Promise<boolean> {
+export async function syncPlace(services: Services, accommodationId: string): Promise<boolean> {
   const [feed, place] = await Promise.all([
-    read(services.db, 'feeds', placeId),
-    readVersioned(services.db, 'accommodations', placeId),
+    read(services.db, 'feeds', accommodationId),
+    readVersioned(services.db, 'accommodations', accommodationId),
   ]);
   if (!feed || !place) return false;
   await syncFeed(services, feed, place);

@@ -1,5 +1,5 @@
 import type { Firestore } from 'firebase-admin/firestore';
-import { groupBy } from '@domain/collections';
+import { groupBy } from '@domain/lists';
 import type { Photo } from '@domain/photo';
 import type { Caller, Handler } from '../callable';
 import { read, readMany } from '../data/collections';

@@ -1,7 +1,7 @@
 import * as logger from 'firebase-functions/logger';
 import type { User } from '@domain/account';
 import type { Cleaning } from '@domain/cleaning';
-import { present } from '@domain/collections';
+import { present } from '@domain/lists';
 import {
   type Delivery,
   inboxIdOf,

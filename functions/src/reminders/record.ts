@@ -1,5 +1,5 @@
 import type { Cleaning } from '@domain/cleaning';
-import { present, unique } from '@domain/collections';
+import { present, unique } from '@domain/lists';
 import { createNotice, type OutboxEntry, type ReminderKind, subjectOf } from '@domain/notices/outbox';
 import { reminderId, reminderRecipients } from '@domain/notices/reminders';
 import type { Instant } from '@domain/time';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import type { Cleaning } from '@domain/cleaning';
-import { present, unique } from '@domain/collections';
+import { present, unique } from '@domain/lists';
 import { REMINDER_KINDS, type ReminderKind } from '@domain/notices/outbox';
 import { type ReminderStatus, reminderStatus } from '@domain/notices/reminders';
 import { reminderSource } from '@/api/notices';

@@ -34,7 +34,7 @@ export function HostBanners({ places }: { places: Accommodation[] }): ReactEleme
             more: alsoFailed.length,
           })}
           detail={t(`syncError.${failed.syncError}`)}
-          onPress={() => navigation.navigate('Place', { placeId: failed.id })}
+          onPress={() => navigation.navigate('Place', { accommodationId: failed.id })}
         />
       )}
     </>

@@ -34,7 +34,7 @@ export function DoubtButton({ row: { subject, userId } }: { row: InboxRow }): Re
   const navigation = useNavigation();
   const { doubt, cleaning, movedFrom, hostId } = subject;
   if (!doubt || !cleaning || userId !== hostId) return null;
-  const prefill = { placeId: cleaning.accommodationId, date: movedFrom ?? cleaning.date };
+  const prefill = { accommodationId: cleaning.accommodationId, date: movedFrom ?? cleaning.date };
   return (
     <Button
       look="soft"

@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from 'react';
-import { unique } from '@domain/collections';
+import { unique } from '@domain/lists';
 import { REGION_CHOICES } from '@/components/form/ChoiceField';
 import { ChoiceSheet } from '@/components/form/ChoiceSheet';
 import { FieldError } from '@/components/form/Field';

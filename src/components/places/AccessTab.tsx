@@ -10,8 +10,14 @@ import { useEditor } from '@/hooks/useEditor';
 import { useLive } from '@/hooks/useLive';
 import { t } from '@/i18n';
 
-function AccessForm({ placeId, stored }: { placeId: string; stored: AccessInfo }): ReactElement {
-  const form = useEditor(accessForm, stored, (access) => saveAccess(placeId, access), 'stay');
+function AccessForm({
+  accommodationId,
+  stored,
+}: {
+  accommodationId: string;
+  stored: AccessInfo;
+}): ReactElement {
+  const form = useEditor(accessForm, stored, (access) => saveAccess(accommodationId, access), 'stay');
   return (
     <Body footer={<Submit form={form} />}>
       <TextField control={form.control} name="address" label={t('access.address')} />
@@ -25,7 +31,7 @@ function AccessForm({ placeId, stored }: { placeId: string; stored: AccessInfo }
 export function AccessTab({ place }: { place: Accommodation }): ReactElement {
   return (
     <Loaded live={useLive(accessSource(place.id))}>
-      {(stored) => <AccessForm placeId={place.id} stored={stored} />}
+      {(stored) => <AccessForm accommodationId={place.id} stored={stored} />}
     </Loaded>
   );
 }

@@ -2,7 +2,7 @@ import { randomUUID } from 'expo-crypto';
 import type { ReactElement } from 'react';
 import { type Control, useFieldArray } from 'react-hook-form';
 import type { z } from 'zod';
-import { groupBy } from '@domain/collections';
+import { groupBy } from '@domain/lists';
 import { type Accommodation, checklistForm, type ChecklistItem } from '@domain/place';
 import { placeListSource, savePlaceList } from '@/api/places';
 import { FieldError } from '@/components/form/Field';
@@ -89,14 +89,20 @@ function Zone({ control, index, list }: Pick<LineProps, 'control' | 'index' | 'l
   );
 }
 
-function ChecklistForm({ placeId, stored }: { placeId: string; stored: ChecklistItem[] }): ReactElement {
+function ChecklistForm({
+  accommodationId,
+  stored,
+}: {
+  accommodationId: string;
+  stored: ChecklistItem[];
+}): ReactElement {
   const initial = [...groupBy(stored, (item) => item.zone)].map(([name, items]) => ({
     name,
     items: items.map(({ id, label }) => ({ id, label })),
   }));
   const save = (values: Values): Promise<void> =>
     savePlaceList(
-      placeId,
+      accommodationId,
       'checklist',
       values.zones.flatMap(({ name, items }) => items.map((item) => ({ ...item, zone: name }))),
       stored,
@@ -131,7 +137,7 @@ function ChecklistForm({ placeId, stored }: { placeId: string; stored: Checklist
 export function ChecklistTab({ place }: { place: Accommodation }): ReactElement {
   return (
     <Loaded live={useLive(placeListSource(place.id, 'checklist'))}>
-      {(stored) => <ChecklistForm placeId={place.id} stored={stored} />}
+      {(stored) => <ChecklistForm accommodationId={place.id} stored={stored} />}
     </Loaded>
   );
 }

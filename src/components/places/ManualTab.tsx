@@ -18,8 +18,8 @@ import { ManualView } from './ManualView';
 
 const FORMATS: Format[] = ['heading', 'bold', 'italic', 'list'];
 
-function ManualForm({ placeId, stored }: { placeId: string; stored: Manual }): ReactElement {
-  const form = useEditor(manualForm, stored, (manual) => saveManual(placeId, manual), 'stay');
+function ManualForm({ accommodationId, stored }: { accommodationId: string; stored: Manual }): ReactElement {
+  const form = useEditor(manualForm, stored, (manual) => saveManual(accommodationId, manual), 'stay');
   const text = useWatch({ control: form.control, name: 'text' });
   const [selection, setSelection] = useState<TextRange>({ start: text.length, end: text.length });
   const apply = (format: Format): void =>
@@ -53,7 +53,7 @@ function ManualForm({ placeId, stored }: { placeId: string; stored: Manual }): R
 export function ManualTab({ place }: { place: Accommodation }): ReactElement {
   return (
     <Loaded live={useLive(manualSource(place.id))}>
-      {(stored) => <ManualForm placeId={place.id} stored={stored} />}
+      {(stored) => <ManualForm accommodationId={place.id} stored={stored} />}
     </Loaded>
   );
 }

@@ -25,7 +25,7 @@ export function PlaceCard({ place }: { place: Accommodation }): ReactElement {
   const navigation = useNavigation();
   const state = place.archived ? 'archived' : place.syncStatus;
   return (
-    <Card onPress={() => navigation.navigate('Place', { placeId: place.id })}>
+    <Card onPress={() => navigation.navigate('Place', { accommodationId: place.id })}>
       <Column gap="sm">
         <TitleLine title={place.name} amount={won(place.feeAmount)} />
         <IconLine icon="location-outline" text={regionText(place.region)} />

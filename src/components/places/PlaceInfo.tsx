@@ -14,11 +14,11 @@ import { t } from '@/i18n';
 import { placeText } from '@/i18n/format';
 import { ManualView } from './ManualView';
 
-function Details({ placeId }: { placeId: string }): ReactElement {
-  const manual = useLive(manualSource(placeId)).data;
+function Details({ accommodationId }: { accommodationId: string }): ReactElement {
+  const manual = useLive(manualSource(accommodationId)).data;
   return (
     <Loaded
-      live={useLive(accessSource(placeId))}
+      live={useLive(accessSource(accommodationId))}
       gone={<Blank icon="lock-closed-outline" title={t('access.endedTitle')} body={t('access.endedBody')} />}
     >
       {(access) => (
@@ -54,7 +54,7 @@ export function PlaceInfo({ cleaning }: { cleaning: Cleaning }): ReactElement {
       <Button look="soft" icon="key-outline" label={t('access.placeInfo')} onPress={() => setOpen(true)} />
       {open && (
         <Sheet tall title={placeText(cleaning)} onClose={() => setOpen(false)}>
-          <Details placeId={cleaning.accommodationId} />
+          <Details accommodationId={cleaning.accommodationId} />
         </Sheet>
       )}
     </>

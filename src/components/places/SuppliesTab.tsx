@@ -17,12 +17,18 @@ import { useLive } from '@/hooks/useLive';
 import { t } from '@/i18n';
 import { space } from '@/theme';
 
-function SuppliesForm({ placeId, stored }: { placeId: string; stored: SupplyItem[] }): ReactElement {
+function SuppliesForm({
+  accommodationId,
+  stored,
+}: {
+  accommodationId: string;
+  stored: SupplyItem[];
+}): ReactElement {
   const initial = stored.map(({ id, name, minQty }) => ({ id, name, minQty: String(minQty) }));
   const form = useEditor(
     suppliesForm,
     { supplies: initial },
-    ({ supplies }) => savePlaceList(placeId, 'supplies', supplies, stored),
+    ({ supplies }) => savePlaceList(accommodationId, 'supplies', supplies, stored),
     'stay',
   );
   const { fields, append, remove } = useFieldArray({ control: form.control, name: 'supplies' });
@@ -78,7 +84,7 @@ function SuppliesForm({ placeId, stored }: { placeId: string; stored: SupplyItem
 export function SuppliesTab({ place }: { place: Accommodation }): ReactElement {
   return (
     <Loaded live={useLive(placeListSource(place.id, 'supplies'))}>
-      {(stored) => <SuppliesForm placeId={place.id} stored={stored} />}
+      {(stored) => <SuppliesForm accommodationId={place.id} stored={stored} />}
     </Loaded>
   );
 }

@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from 'react';
-import { groupBy, unique } from '@domain/collections';
+import { groupBy, unique } from '@domain/lists';
 import type { RunPhotoKind } from '@domain/photo';
 import type { ChecklistLine } from '@domain/place';
 import { Refusal } from '@domain/refusal';

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { groupBy } from '@domain/collections';
+import { groupBy } from '@domain/lists';
 import { RUN_PHOTO_KINDS } from '@domain/photo';
 import type { Run, RunPhoto } from '@domain/run';
 import { Thumbnail } from '@/components/photos/Thumbnail';

@@ -1,5 +1,5 @@
 import * as Location from 'expo-location';
-import { present } from '@domain/collections';
+import { present } from '@domain/lists';
 import { regionOfAddress } from '@domain/regions';
 import { withinPatience } from '@/api/firestore';
 import { LocalProblem } from '@/api/problems';

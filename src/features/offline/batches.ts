@@ -1,4 +1,4 @@
-import { groupBy } from '@domain/collections';
+import { groupBy } from '@domain/lists';
 import { MAX_STEPS_PER_CALL } from '@domain/run';
 import type { QueueItem } from './queue';
 

@@ -1,4 +1,4 @@
-import { type Cleaning, isUnderway } from '@domain/cleaning';
+import { type Cleaning, isConfirmed } from '@domain/cleaning';
 import { cleaningSource, managerOpenSource, runSource } from '@/api/cleanings';
 import { accessSource, manualSource, placeListSource } from '@/api/places';
 import type { Stop } from '@/config/services';
@@ -34,7 +34,7 @@ export function keepForOffline(userId: string): Stop {
   function update(): void {
     const sources: Source<unknown>[] = [
       open,
-      ...(peek(open).data ?? []).filter(isUnderway).flatMap(neededFor),
+      ...(peek(open).data ?? []).filter(isConfirmed).flatMap(neededFor),
     ];
     const wanted = new Set(sources.map(({ key }) => key));
 

@@ -1,4 +1,4 @@
-import { isUnderway } from '@domain/cleaning';
+import { isConfirmed } from '@domain/cleaning';
 import { managerOpenSource } from '@/api/cleanings';
 import type { Stop } from '@/config/services';
 import { onReconnect } from '@/store/connection';
@@ -72,7 +72,7 @@ function releaseEndedRuns(): void {
   const isLive = ({ cleaning: { id, requestedAt } }: LocalRun): boolean =>
     stepsOf(items, id).length > 0 ||
     open.some(
-      (cleaning) => cleaning.id === id && cleaning.requestedAt === requestedAt && isUnderway(cleaning),
+      (cleaning) => cleaning.id === id && cleaning.requestedAt === requestedAt && isConfirmed(cleaning),
     );
   if (!runs.every(isLive)) changeQueue(() => ({ runs: runs.filter(isLive) }));
 }

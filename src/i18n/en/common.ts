@@ -46,7 +46,7 @@ export const common = {
     Places: 'Places',
     Earnings: 'Earnings',
     Chats: 'Chat',
-    Jobs: 'Jobs',
+    Postings: 'Jobs',
     Settings: 'Settings',
   },
   offline: {

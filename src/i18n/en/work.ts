@@ -101,7 +101,7 @@ export const work = {
     replace: 'Saving replaces this account.',
     privacy: 'The number is stored encrypted. Only its last four digits are shown, and only to you.',
   },
-  jobs: {
+  postings: {
     postings: 'Job postings',
     posting: 'Job posting',
     board: 'Job board',

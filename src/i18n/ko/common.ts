@@ -48,7 +48,7 @@ export const common: typeof english = {
     Places: '숙소',
     Earnings: '정산',
     Chats: '채팅',
-    Jobs: '구인',
+    Postings: '구인',
     Settings: '설정',
   },
   offline: {

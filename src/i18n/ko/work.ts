@@ -103,7 +103,7 @@ export const work: typeof english = {
     replace: '저장하면 이 계좌를 대체해요.',
     privacy: '계좌번호는 암호화해 저장하고, 끝 네 자리만 본인에게 보여요.',
   },
-  jobs: {
+  postings: {
     postings: '구인 공고',
     posting: '구인 공고',
     board: '일자리',

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import type { Thread } from '@domain/chat';
-import { groupBy } from '@domain/collections';
+import { groupBy } from '@domain/lists';
 import { activeThreadsSource, placeThreadsSource } from '@/api/chat';
 import { Card } from '@/components/ui/Card';
 import { Blank } from '@/components/ui/Blank';

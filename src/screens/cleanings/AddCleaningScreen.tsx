@@ -30,7 +30,7 @@ function CleaningForm({
   const tomorrow = addDays(useToday(), 1);
   const initial = {
     id: randomUUID(),
-    accommodationId: prefill?.placeId ?? (places.length === 1 ? places[0]?.id : ''),
+    accommodationId: prefill?.accommodationId ?? (places.length === 1 ? places[0]?.id : ''),
     date: prefill?.date ?? tomorrow,
     ...DEFAULT_WINDOW,
     note: '',

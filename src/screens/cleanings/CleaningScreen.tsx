@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { cleaningThreadId } from '@domain/chat';
-import { type Cleaning, isNotStarted, isUnderway } from '@domain/cleaning';
+import { type Cleaning, isNotStarted, isConfirmed } from '@domain/cleaning';
 import { AnswerButtons } from '@/components/cleanings/AnswerButtons';
 import { CleaningSummary } from '@/components/cleanings/CleaningCard';
 import { HostActions } from '@/components/cleanings/HostActions';
@@ -41,7 +41,7 @@ function Detail({ cleaning, inboxId }: { cleaning: Cleaning; inboxId?: string })
       );
     if (asHost) return isNotStarted(cleaning) ? <HostActions cleaning={cleaning} /> : null;
     if (status === 'requested') return <AnswerButtons cleaning={cleaning} />;
-    if (!isUnderway(cleaning)) return null;
+    if (!isConfirmed(cleaning)) return null;
     const early = today < cleaning.date;
     const label = early
       ? t('run.opensOn', { day: dayText(cleaning.date) })
@@ -77,7 +77,7 @@ function Detail({ cleaning, inboxId }: { cleaning: Cleaning; inboxId?: string })
                 }
               />
             </Column>
-            {!asHost && (isUnderway(cleaning) || status === 'done') && (
+            {!asHost && (isConfirmed(cleaning) || status === 'done') && (
               <Column fill>
                 <PlaceInfo cleaning={cleaning} />
               </Column>

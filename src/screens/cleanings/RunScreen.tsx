@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { type Cleaning, isUnderway } from '@domain/cleaning';
+import { type Cleaning, isConfirmed } from '@domain/cleaning';
 import { REFUSAL_IN } from '@domain/transitions';
 import { WithCleaning } from '@/components/cleanings/WithCleaning';
 import { InterruptedBanners } from '@/components/run/InterruptedBanners';
@@ -16,7 +16,7 @@ import type { ScreenProps } from '@/navigation/routes';
 function RunOf({ cleaning }: { cleaning: Cleaning }): ReactElement {
   const { data, error } = useRun(cleaning);
   const early = useToday() < cleaning.date ? 'too_early' : null;
-  const closed = isUnderway(cleaning) || cleaning.status === 'done' ? early : REFUSAL_IN[cleaning.status];
+  const closed = isConfirmed(cleaning) || cleaning.status === 'done' ? early : REFUSAL_IN[cleaning.status];
   if (data && !closed) return <Stepper {...data} />;
   return (
     <Screen title={placeText(cleaning)}>

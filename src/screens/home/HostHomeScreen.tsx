@@ -30,7 +30,7 @@ function NothingUpcoming({ places }: { places: Accommodation[] | undefined }): R
   if (!place) return <NoPlaces />;
   const link = {
     label: t('home.linkCalendar'),
-    onPress: () => navigation.navigate('Place', { placeId: place.id }),
+    onPress: () => navigation.navigate('Place', { accommodationId: place.id }),
   };
   return (
     <Blank

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
-import { type Cleaning, isOverdue, isUnderway } from '@domain/cleaning';
+import { type Cleaning, isOverdue, isConfirmed } from '@domain/cleaning';
 import { type Day, monthOf } from '@domain/time';
 import { managerMonthSource, managerOpenSource, upcomingSource } from '@/api/cleanings';
 import { AnswerButtons } from '@/components/cleanings/AnswerButtons';
@@ -48,7 +48,7 @@ export function ManagerHomeScreen(): ReactElement {
   const upcoming = usePaged((max) => upcomingSource('manager', user.id, today, max));
   const month = useLive(isCalendar ? managerMonthSource(user.id, monthOf(day)) : null);
   const requests = open.filter(({ status }) => status === 'requested');
-  const underway = open.filter(isUnderway);
+  const underway = open.filter(isConfirmed);
 
   // Open cleanings are kept on the phone, so they stand in until the server answers.
   const listed = isCalendar ? month : upcoming;
@@ -80,7 +80,7 @@ export function ManagerHomeScreen(): ReactElement {
   );
   const findJobs = {
     label: t('home.findJobs'),
-    onPress: () => navigation.navigate('Tabs', { screen: 'Jobs' }),
+    onPress: () => navigation.navigate('Tabs', { screen: 'Postings' }),
   };
   const empty = isCalendar ? (
     <Text color="muted" center>

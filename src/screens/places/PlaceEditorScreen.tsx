@@ -44,7 +44,7 @@ function Rows({ places }: { places: PlaceRow[] }): ReactElement {
         <Button
           look="plain"
           label={t('places.details')}
-          onPress={() => navigation.navigate('Place', { placeId: place.id })}
+          onPress={() => navigation.navigate('Place', { accommodationId: place.id })}
         />
       );
     const label = t('common.remove', { name: t('places.row', { number: index + 1 }) });

@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { unique } from '@domain/collections';
+import { unique } from '@domain/lists';
 import type { Accommodation } from '@domain/place';
 import { placesSource, setArchived } from '@/api/places';
 import { AccessTab } from '@/components/places/AccessTab';
@@ -62,17 +62,17 @@ function PlaceTabs({ place }: { place: Accommodation }): ReactElement {
 }
 
 export function PlaceScreen({ route, navigation }: ScreenProps<'Place'>): ReactElement {
-  const { placeId } = route.params;
+  const { accommodationId } = route.params;
   const places = useLive(placesSource(useMember().user.id));
-  const place = places.data && (places.data.find(({ id }) => id === placeId) ?? null);
-  const restore = useAction(() => setArchived(placeId, false));
+  const place = places.data && (places.data.find(({ id }) => id === accommodationId) ?? null);
+  const restore = useAction(() => setArchived(accommodationId, false));
   const archive = useAction(async () => {
     const question = {
       title: t('places.archiveTitle'),
       body: t('places.archiveBody'),
       action: t('places.archive'),
     };
-    if (await confirm({ ...question, destructive: true })) await setArchived(placeId, true);
+    if (await confirm({ ...question, destructive: true })) await setArchived(accommodationId, true);
   });
 
   const actions = place && (
@@ -80,7 +80,7 @@ export function PlaceScreen({ route, navigation }: ScreenProps<'Place'>): ReactE
       <IconButton
         icon="create-outline"
         label={t('common.edit')}
-        onPress={() => navigation.push('PlaceEditor', { edit: placeId })}
+        onPress={() => navigation.push('PlaceEditor', { edit: accommodationId })}
       />
       {!place.archived && (
         <IconButton

@@ -8,7 +8,7 @@ export const postingForm = z
   .refine((form) => form.startDate <= form.endDate, { path: ['endDate'], ...because('date_order') });
 export type PostingFields = z.output<typeof postingForm>;
 
-export interface JobPosting extends PostingFields {
+export interface Posting extends PostingFields {
   hostId: string;
   status: 'open' | 'filled' | 'closed';
   createdAt: Instant;

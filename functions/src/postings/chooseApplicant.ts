@@ -1,6 +1,6 @@
 import { createNotice } from '@domain/notices/outbox';
 import { Refusal } from '@domain/refusal';
-import { changeSchedule } from '../assignment/changeSchedule';
+import { changeSchedule } from '../schedule/changeSchedule';
 import type { Handler } from '../callable';
 import { readAsHost } from '../cleanings/ownership';
 import { readMany, table } from '../data/collections';

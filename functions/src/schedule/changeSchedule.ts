@@ -23,12 +23,12 @@ type Edit = (schedule: Schedule, writes: Write[]) => void | Promise<void>;
  */
 export async function changeSchedule(
   services: Services,
-  placeId: string,
+  accommodationId: string,
   edit?: Edit,
   options: Options = {},
 ): Promise<void> {
   const leased = await retryLostRaces(async () => {
-    const loaded = await loadSchedule(services, placeId, options);
+    const loaded = await loadSchedule(services, accommodationId, options);
     if (!loaded) return [];
     const extra: Write[] = [];
     await edit?.(loaded.schedule, extra);

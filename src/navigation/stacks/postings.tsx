@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { ApplyScreen } from '@/screens/jobs/ApplyScreen';
-import { NewPostingScreen } from '@/screens/jobs/NewPostingScreen';
-import { PostingScreen } from '@/screens/jobs/PostingScreen';
+import { ApplyScreen } from '@/screens/postings/ApplyScreen';
+import { NewPostingScreen } from '@/screens/postings/NewPostingScreen';
+import { PostingScreen } from '@/screens/postings/PostingScreen';
 import { Stack } from './Stack';
 
-export const jobsScreens: ReactElement = (
+export const postingsScreens: ReactElement = (
   <Stack.Group>
     <Stack.Screen name="Apply" component={ApplyScreen} />
     <Stack.Screen name="NewPosting" component={NewPostingScreen} />

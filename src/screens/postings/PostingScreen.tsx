@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { applicationsSource, closePosting, postingSource } from '@/api/jobs';
-import { ApplicantCard } from '@/components/jobs/ApplicantCard';
-import { JobPill, PostingSummary } from '@/components/jobs/PostingSummary';
+import { applicationsSource, closePosting, postingSource } from '@/api/postings';
+import { ApplicantCard } from '@/components/postings/ApplicantCard';
+import { PostingPill, PostingSummary } from '@/components/postings/PostingSummary';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Blank } from '@/components/ui/Blank';
@@ -20,11 +20,15 @@ export function PostingScreen({ route }: ScreenProps<'Posting'>): ReactElement {
   const { postingId } = route.params;
   const applications = useLive(applicationsSource(postingId, 'hostId', useMember().user.id));
   const close = useAction(async () => {
-    const question = { title: t('jobs.closeTitle'), body: t('jobs.closeBody'), action: t('jobs.close') };
+    const question = {
+      title: t('postings.closeTitle'),
+      body: t('postings.closeBody'),
+      action: t('postings.close'),
+    };
     if (await confirm({ ...question, destructive: true })) await closePosting(postingId);
   });
   return (
-    <Screen title={t('jobs.posting')}>
+    <Screen title={t('postings.posting')}>
       <Loaded live={useLive(postingSource(postingId))}>
         {(posting) => {
           const open = posting.status === 'open';
@@ -32,13 +36,13 @@ export function PostingScreen({ route }: ScreenProps<'Posting'>): ReactElement {
             <Inset>
               <Card>
                 <PostingSummary posting={posting} />
-                <JobPill status={posting.status} />
+                <PostingPill status={posting.status} />
                 {open && (
-                  <Button look="danger" label={t('jobs.close')} busy={close.busy} onPress={close.run} />
+                  <Button look="danger" label={t('postings.close')} busy={close.busy} onPress={close.run} />
                 )}
               </Card>
               <Text role="heading" aria-level={2} variant="heading">
-                {t('jobs.applicants')}
+                {t('postings.applicants')}
               </Text>
             </Inset>
           );
@@ -49,8 +53,8 @@ export function PostingScreen({ route }: ScreenProps<'Posting'>): ReactElement {
               empty={
                 <Blank
                   icon="people-outline"
-                  title={t('jobs.noApplicants')}
-                  body={open ? t('jobs.noApplicantsBody') : undefined}
+                  title={t('postings.noApplicants')}
+                  body={open ? t('postings.noApplicantsBody') : undefined}
                 />
               }
             >

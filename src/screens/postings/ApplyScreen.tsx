@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { applicationForm, type JobPosting } from '@domain/jobs';
-import { applyTo, postingSource } from '@/api/jobs';
+import { applicationForm, type Posting } from '@domain/postings';
+import { applyTo, postingSource } from '@/api/postings';
 import { Submit } from '@/components/form/Submit';
 import { TextField } from '@/components/form/TextField';
-import { PostingSummary } from '@/components/jobs/PostingSummary';
+import { PostingSummary } from '@/components/postings/PostingSummary';
 import { Banner } from '@/components/ui/Banner';
 import { Card } from '@/components/ui/Card';
 import { IconLine } from '@/components/ui/Icon';
@@ -14,7 +14,7 @@ import { useLive } from '@/hooks/useLive';
 import { t } from '@/i18n';
 import type { ScreenProps } from '@/navigation/routes';
 
-function ApplyForm({ posting }: { posting: JobPosting }): ReactElement {
+function ApplyForm({ posting }: { posting: Posting }): ReactElement {
   const form = useEditor(
     applicationForm,
     { message: '' },
@@ -25,7 +25,7 @@ function ApplyForm({ posting }: { posting: JobPosting }): ReactElement {
     <Body
       footer={
         posting.status === 'open' ? (
-          <Submit form={form} label={t('jobs.sendApplication')} />
+          <Submit form={form} label={t('postings.sendApplication')} />
         ) : (
           <Banner text={t('problem.posting_closed')} />
         )
@@ -34,15 +34,15 @@ function ApplyForm({ posting }: { posting: JobPosting }): ReactElement {
       <Card>
         <PostingSummary posting={posting} />
       </Card>
-      <TextField control={form.control} name="message" label={t('jobs.message')} multiline />
-      <IconLine icon="person-outline" text={t('jobs.profileIsSent')} />
+      <TextField control={form.control} name="message" label={t('postings.message')} multiline />
+      <IconLine icon="person-outline" text={t('postings.profileIsSent')} />
     </Body>
   );
 }
 
 export function ApplyScreen({ route }: ScreenProps<'Apply'>): ReactElement {
   return (
-    <Screen title={t('jobs.apply')}>
+    <Screen title={t('postings.apply')}>
       <Loaded live={useLive(postingSource(route.params.postingId))}>
         {(posting) => <ApplyForm posting={posting} />}
       </Loaded>

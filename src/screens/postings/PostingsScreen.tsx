@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { ownPostingsSource } from '@/api/jobs';
-import { JobPill, PostingSummary } from '@/components/jobs/PostingSummary';
+import { ownPostingsSource } from '@/api/postings';
+import { PostingPill, PostingSummary } from '@/components/postings/PostingSummary';
 import { IconButton } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Blank } from '@/components/ui/Blank';
@@ -18,24 +18,24 @@ export function PostingsScreen(): ReactElement {
   const create = (): void => navigation.navigate('NewPosting');
   return (
     <Screen
-      title={t('jobs.postings')}
-      actions={<IconButton look="solid" icon="add" label={t('jobs.newPosting')} onPress={create} />}
+      title={t('postings.postings')}
+      actions={<IconButton look="solid" icon="add" label={t('postings.newPosting')} onPress={create} />}
     >
       <List
         live={postings}
         empty={
           <Blank
             icon="briefcase-outline"
-            title={t('jobs.noPostings')}
-            body={t('jobs.noPostingsBody')}
-            action={{ label: t('jobs.postFirst'), onPress: create }}
+            title={t('postings.noPostings')}
+            body={t('postings.noPostingsBody')}
+            action={{ label: t('postings.postFirst'), onPress: create }}
           />
         }
       >
         {(posting) => (
           <Card onPress={() => navigation.navigate('Posting', { postingId: posting.id })}>
             <PostingSummary posting={posting} />
-            <JobPill status={posting.status} />
+            <PostingPill status={posting.status} />
           </Card>
         )}
       </List>

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
-import { boardSource, ownApplicationsSource } from '@/api/jobs';
+import { boardSource, ownApplicationsSource } from '@/api/postings';
 import { profileSource } from '@/api/users';
-import { ApplicationCard, BoardCard } from '@/components/jobs/BoardCard';
+import { ApplicationCard, BoardCard } from '@/components/postings/BoardCard';
 import { Blank } from '@/components/ui/Blank';
 import { List } from '@/components/ui/List';
 import { Loaded } from '@/components/ui/Loaded';
@@ -20,11 +20,11 @@ function Board({ areas }: { areas: string[] }): ReactElement {
   const navigation = useNavigation();
   const today = useToday();
   const postings = usePaged((max) => boardSource(areas, today, max));
-  const editAreas = { label: t('jobs.editAreas'), onPress: () => navigation.navigate('Profile') };
+  const editAreas = { label: t('postings.editAreas'), onPress: () => navigation.navigate('Profile') };
   return (
     <List
       live={postings}
-      empty={<Blank icon="briefcase-outline" title={t('jobs.emptyBoard')} action={editAreas} />}
+      empty={<Blank icon="briefcase-outline" title={t('postings.emptyBoard')} action={editAreas} />}
     >
       {(posting) => <BoardCard posting={posting} />}
     </List>
@@ -39,8 +39,8 @@ function Applications({ managerId }: { managerId: string }): ReactElement {
       empty={
         <Blank
           icon="paper-plane-outline"
-          title={t('jobs.noApplications')}
-          body={t('jobs.noApplicationsBody')}
+          title={t('postings.noApplications')}
+          body={t('postings.noApplicationsBody')}
         />
       }
     >
@@ -49,14 +49,14 @@ function Applications({ managerId }: { managerId: string }): ReactElement {
   );
 }
 
-export function JobBoardScreen(): ReactElement {
+export function BoardScreen(): ReactElement {
   const { user } = useMember();
   const profile = useLive(profileSource(user.id));
   const [view, setView] = useState<(typeof VIEWS)[number]>('inMyAreas');
   return (
-    <Screen title={t('jobs.board')} subtitle={profile.data?.areas.map(regionText).join(' · ')}>
+    <Screen title={t('postings.board')} subtitle={profile.data?.areas.map(regionText).join(' · ')}>
       <Inset>
-        <Segments values={VIEWS} value={view} onChange={setView} labelOf={(each) => t(`jobs.${each}`)} />
+        <Segments values={VIEWS} value={view} onChange={setView} labelOf={(each) => t(`postings.${each}`)} />
       </Inset>
       {view === 'inMyAreas' ? (
         <Loaded live={profile}>{({ areas }) => <Board areas={areas} />}</Loaded>

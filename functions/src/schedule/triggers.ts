@@ -1,7 +1,7 @@
 import pMap from 'p-map';
 import { ROLES } from '@domain/account';
 import { OPEN } from '@domain/cleaning';
-import { groupBy } from '@domain/collections';
+import { groupBy } from '@domain/lists';
 import type { Accommodation } from '@domain/place';
 import { each, readAll, table } from '../data/collections';
 import { syncPlace } from '../feeds/syncFeed';
@@ -41,8 +41,8 @@ export async function assignAround(services: Services, userId: string): Promise<
   const cleanings = await Promise.all(ROLES.map((role) => readAll(open.where(`${role}Id`, '==', userId))));
   await pMap(
     groupBy(cleanings.flat(), (cleaning) => cleaning.accommodationId),
-    ([placeId, group]) =>
-      changeSchedule(services, placeId, undefined, {
+    ([accommodationId, group]) =>
+      changeSchedule(services, accommodationId, undefined, {
         actorId: userId,
         cleaningIds: group.map(({ id }) => id),
       }),

@@ -1,17 +1,17 @@
-import { type Application, applicationId, type JobPosting, type PostingFields } from '@domain/jobs';
+import { type Application, applicationId, type Posting, type PostingFields } from '@domain/postings';
 import type { Day, Instant } from '@domain/time';
 import { services } from '@/config/services';
 import type { Source } from '@/store/live';
 import { currentUser } from '@/store/session';
 import { documentSource, listSource, ref, write } from './firestore';
 
-export const postingSource = (postingId: string): Source<JobPosting | null> =>
+export const postingSource = (postingId: string): Source<Posting | null> =>
   documentSource('jobPostings', postingId);
 
-export const ownPostingsSource = (hostId: string, max: number): Source<JobPosting[]> =>
+export const ownPostingsSource = (hostId: string, max: number): Source<Posting[]> =>
   listSource('jobPostings', { filters: [['hostId', '==', hostId]], order: ['createdAt', 'desc'], max });
 
-export const boardSource = (areas: string[], today: Day, max: number): Source<JobPosting[]> =>
+export const boardSource = (areas: string[], today: Day, max: number): Source<Posting[]> =>
   listSource('jobPostings', {
     filters: [
       ['status', '==', 'open'],
@@ -43,14 +43,14 @@ export const ownApplicationsSource = (managerId: string, max: number): Source<Ap
   });
 
 export function createPosting(fields: PostingFields, createdAt: Instant): Promise<void> {
-  const posting: JobPosting = { ...fields, hostId: currentUser().id, status: 'open', createdAt };
+  const posting: Posting = { ...fields, hostId: currentUser().id, status: 'open', createdAt };
   return write((batch) => batch.set(ref('jobPostings', posting.id), posting));
 }
 
 export const closePosting = (postingId: string): Promise<void> =>
   write((batch) => batch.update(ref('jobPostings', postingId), { status: 'closed' }));
 
-export function applyTo({ id: postingId, hostId }: JobPosting, message: string): Promise<void> {
+export function applyTo({ id: postingId, hostId }: Posting, message: string): Promise<void> {
   const managerId = currentUser().id;
   const application: Application = {
     id: applicationId(postingId, managerId),

@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { CALLABLE_INPUTS } from '@domain/callables';
-import type { Application } from '@domain/jobs';
+import type { Application } from '@domain/postings';
 import { SLOTS } from '@domain/place';
 import { call } from '@/api/call';
 import { placesSource } from '@/api/places';
@@ -21,7 +21,7 @@ import { Text } from '@/components/ui/Text';
 import { useLive } from '@/hooks/useLive';
 import { useSubmitForm } from '@/hooks/useSubmitForm';
 import { t } from '@/i18n';
-import { JobPill } from './PostingSummary';
+import { PostingPill } from './PostingSummary';
 
 function ChoiceForm({
   application: { postingId, managerId, hostId },
@@ -41,8 +41,8 @@ function ChoiceForm({
   );
   const { value: chosen, onChange } = useController({ control: form.control, name: 'slot' }).field;
   return (
-    <Body footer={<Submit form={form} label={t('jobs.confirmChoice')} />}>
-      {places?.every((place) => place.archived) && <Banner tone="warning" text={t('jobs.needsPlace')} />}
+    <Body footer={<Submit form={form} label={t('postings.confirmChoice')} />}>
+      {places?.every((place) => place.archived) && <Banner tone="warning" text={t('postings.needsPlace')} />}
       <ChoiceField
         control={form.control}
         name="accommodationId"
@@ -60,7 +60,7 @@ function ChoiceForm({
         ))}
       </Column>
       <Text variant="small" color="muted">
-        {t('jobs.choiceHelp')}
+        {t('postings.choiceHelp')}
       </Text>
     </Body>
   );
@@ -90,7 +90,7 @@ export function ApplicantCard({
       {open ? (
         <Button label={t('common.choose')} onPress={() => setChoosing(true)} />
       ) : (
-        <JobPill status={application.status} />
+        <PostingPill status={application.status} />
       )}
       {choosing && (
         <Sheet title={profile.name} onClose={() => setChoosing(false)}>

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Cleaning } from '@domain/cleaning';
-import { present } from '@domain/collections';
+import { present } from '@domain/lists';
 import type { Accommodation } from '@domain/place';
 import { LOOKBACK_DAYS, type Schedule } from '@domain/schedule';
 import { addDays, dayOf, type Instant } from '@domain/time';
@@ -25,20 +25,20 @@ export interface LoadedSchedule {
 
 export async function loadSchedule(
   { db, clock }: Services,
-  placeId: string,
+  accommodationId: string,
   { cleaningIds = [], managerId }: Extras,
 ): Promise<LoadedSchedule | undefined> {
   // The state is read before the cleanings, so that its version vouches for them.
   const [place, state] = await Promise.all([
-    readVersioned(db, 'accommodations', placeId),
-    readVersioned(db, 'schedules', placeId),
+    readVersioned(db, 'accommodations', accommodationId),
+    readVersioned(db, 'schedules', accommodationId),
   ]);
   if (!place) return undefined;
 
   const now = clock.now();
   const today = dayOf(now);
   const recent = await table(db, 'cleanings')
-    .where('accommodationId', '==', placeId)
+    .where('accommodationId', '==', accommodationId)
     .where('date', '>=', addDays(today, -LOOKBACK_DAYS))
     .get();
   const cleanings = new Map(recent.docs.map((doc) => [doc.id, doc.data()]));

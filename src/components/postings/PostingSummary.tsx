@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import type { Application, JobPosting } from '@domain/jobs';
+import type { Application, Posting } from '@domain/postings';
 import { IconLine } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/layout';
 import { Pill } from '@/components/ui/Pill';
@@ -17,15 +17,15 @@ const TONES = {
   rejected: 'neutral',
 } as const;
 
-export function JobPill({ status }: { status: JobPosting['status'] | Application['status'] }): ReactElement {
+export function PostingPill({ status }: { status: Posting['status'] | Application['status'] }): ReactElement {
   return (
     <Row>
-      <Pill label={t(`jobs.status.${status}`)} tone={TONES[status]} />
+      <Pill label={t(`postings.status.${status}`)} tone={TONES[status]} />
     </Row>
   );
 }
 
-export function PostingSummary({ posting }: { posting: JobPosting }): ReactElement {
+export function PostingSummary({ posting }: { posting: Posting }): ReactElement {
   return (
     <Column gap="sm">
       <TitleLine title={regionText(posting.region)} amount={won(posting.fee)} />

@@ -1,8 +1,8 @@
 import { randomUUID } from 'expo-crypto';
 import { type ReactElement, useState } from 'react';
-import { postingForm } from '@domain/jobs';
+import { postingForm } from '@domain/postings';
 import { addDays, dayOf } from '@domain/time';
-import { createPosting } from '@/api/jobs';
+import { createPosting } from '@/api/postings';
 import { ChoiceField, REGION_CHOICES } from '@/components/form/ChoiceField';
 import { MomentField } from '@/components/form/MomentField';
 import { Submit } from '@/components/form/Submit';
@@ -28,8 +28,8 @@ export function NewPostingScreen(): ReactElement {
   const form = useEditor(postingForm, initial, (fields) => createPosting(fields, createdAt), 'close');
   const { control } = form;
   return (
-    <Screen title={t('jobs.newPosting')}>
-      <Body footer={<Submit form={form} label={t('jobs.post')} />}>
+    <Screen title={t('postings.newPosting')}>
+      <Body footer={<Submit form={form} label={t('postings.post')} />}>
         <ChoiceField control={control} name="region" label={t('common.region')} choices={REGION_CHOICES} />
         <Row top>
           <Column fill>
@@ -39,8 +39,8 @@ export function NewPostingScreen(): ReactElement {
             <MomentField control={control} name="endDate" mode="date" label={t('common.until')} />
           </Column>
         </Row>
-        <TextField control={control} name="fee" label={t('jobs.feePerCleaning')} {...FEE_INPUT} />
-        <TextField control={control} name="description" label={t('jobs.description')} multiline />
+        <TextField control={control} name="fee" label={t('postings.feePerCleaning')} {...FEE_INPUT} />
+        <TextField control={control} name="description" label={t('postings.description')} multiline />
       </Body>
     </Screen>
   );

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import type { Application, JobPosting } from '@domain/jobs';
-import { applicationsSource, postingSource } from '@/api/jobs';
+import type { Application, Posting } from '@domain/postings';
+import { applicationsSource, postingSource } from '@/api/postings';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
@@ -9,10 +9,10 @@ import { useLive } from '@/hooks/useLive';
 import { useMember } from '@/hooks/useMember';
 import { t } from '@/i18n';
 import { regionText } from '@/i18n/format';
-import { JobPill, PostingSummary } from './PostingSummary';
+import { PostingPill, PostingSummary } from './PostingSummary';
 
 /** An open posting as a manager sees it. */
-export function BoardCard({ posting }: { posting: JobPosting }): ReactElement {
+export function BoardCard({ posting }: { posting: Posting }): ReactElement {
   const navigation = useNavigation();
   const { user } = useMember();
   const mine = useLive(applicationsSource(posting.id, 'managerId', user.id)).data;
@@ -21,10 +21,10 @@ export function BoardCard({ posting }: { posting: JobPosting }): ReactElement {
     <Card label={regionText(posting.region)}>
       <PostingSummary posting={posting} />
       {mine?.[0] ? (
-        <JobPill status={mine[0].status} />
+        <PostingPill status={mine[0].status} />
       ) : (
         <Button
-          label={t(isOwn ? 'jobs.ownPosting' : 'jobs.apply')}
+          label={t(isOwn ? 'postings.ownPosting' : 'postings.apply')}
           disabled={isOwn || !mine}
           onPress={() => navigation.navigate('Apply', { postingId: posting.id })}
         />
@@ -38,7 +38,7 @@ export function ApplicationCard({ application }: { application: Application }): 
   return (
     <Card>
       {posting ? <PostingSummary posting={posting} /> : <Text color="muted">{t('common.loading')}</Text>}
-      <JobPill status={posting?.status === 'closed' ? 'closed' : application.status} />
+      <PostingPill status={posting?.status === 'closed' ? 'closed' : application.status} />
     </Card>
   );
 }
