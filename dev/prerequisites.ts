@@ -28,7 +28,7 @@ export async function assertPortsFree(ports: number[]): Promise<void> {
       await once(probe, 'listening');
     } catch {
       throw new Error(
-        `Port ${port} is in use. Stop what holds it (another npm run dev or npm test?) and try again.`,
+        `Port ${port} is in use. Stop what holds it (another npm run dev or npm test?) or set DANJANG_PORT_OFFSET.`,
       );
     }
     await once(probe.close(), 'close');

@@ -1,8 +1,9 @@
 import { type ChildProcess, spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { createWriteStream, mkdirSync } from 'node:fs';
+import { createWriteStream } from 'node:fs';
 import { join } from 'node:path';
 import { ROOT } from '../scripts/bundleFunctions';
+import { SCRATCH } from './scratch';
 
 const cleanups: (() => unknown)[] = [];
 let stopping: Promise<never> | undefined;
@@ -58,9 +59,8 @@ export function launch(
 
 /** Writes the child's output to a file under .cache, and returns that file's name. */
 export function logTo(child: ChildProcess, name: string): string {
-  const file = join('.cache', `${name}.log`);
-  mkdirSync(join(ROOT, '.cache'), { recursive: true });
-  const log = createWriteStream(join(ROOT, file));
+  const file = join(SCRATCH, `${name}.log`);
+  const log = createWriteStream(file);
   for (const stream of [child.stdout, child.stderr]) stream?.pipe(log, { end: false });
   return file;
 }

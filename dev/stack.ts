@@ -1,10 +1,15 @@
+import { mkdirSync } from 'node:fs';
+import { tmpdir, userInfo } from 'node:os';
+import { join } from 'node:path';
 import { context } from 'esbuild';
 import pMap from 'p-map';
-import { CALLABLE_INPUTS, FUNCTIONS_REGION } from '@domain/callables';
+import { FUNCTIONS_REGION } from '@domain/callables';
 import { functionsBundle } from '../scripts/bundleFunctions';
 import { PORTS, PROJECT_ID, urlOf } from './addresses';
+import { writeEmulatorConfig } from './emulatorConfig';
 import { assertEmulatorTools, assertPortsFree } from './prerequisites';
 import { onExit, startServer } from './processes';
+import { SCRATCH } from './scratch';
 import { serveStandIns } from './server';
 import { type Backend, createBackend } from './standIns';
 import { devClock, setClockOffset } from './standIns/clock';
@@ -27,15 +32,19 @@ async function bundleAndWatch(): Promise<void> {
 export async function startStack(): Promise<Backend> {
   assertEmulatorTools();
   await assertPortsFree(Object.values(PORTS));
+  mkdirSync(SCRATCH, { recursive: true });
   setClockOffset(0);
   await bundleAndWatch();
 
   const backend = createBackend(PROJECT_ID, devClock);
   await serveStandIns(backend);
+  // The CLI finds a running stack by a file in the temporary folder, so each stack gets its own.
+  const temporary = join(tmpdir(), `danjang-${userInfo().username}-${PORTS.hub}`);
+  mkdirSync(temporary, { recursive: true });
   const args = [
     'emulators:start',
     '--config',
-    'firebase.dev.json',
+    writeEmulatorConfig(),
     '--project',
     PROJECT_ID,
     '--only',
@@ -45,7 +54,7 @@ export async function startStack(): Promise<Backend> {
     'emulators',
     'firebase',
     args,
-    { ...NO_METADATA, FUNCTIONS_DISCOVERY_TIMEOUT: '120' },
+    { ...NO_METADATA, FUNCTIONS_DISCOVERY_TIMEOUT: '120', TMPDIR: temporary, DANJANG_SCRATCH: SCRATCH },
     /All emulators ready/,
   );
   return backend;
@@ -53,16 +62,17 @@ export async function startStack(): Promise<Backend> {
 
 /** The emulator starts a worker on a function's first call, which takes seconds. A signed-out call does that now. */
 export async function warmCallables(): Promise<void> {
-  const request = { method: 'POST', headers: { 'Content-Type': 'application/json' }, body: '{"data":null}' };
-  await pMap(
-    Object.keys(CALLABLE_INPUTS),
-    async (name) => {
-      const { status } = await fetch(
-        `${urlOf('functions')}/${PROJECT_ID}/${FUNCTIONS_REGION}/${name}`,
-        request,
-      );
-      if (status !== 401) throw new Error(`The function ${name} did not load. See .cache/emulators.log.`);
-    },
-    { concurrency: 2 },
-  );
+  const request = {
+    method: 'POST',
+    headers: { 'Content-Type': 'application/json' },
+    body: JSON.stringify({ data: { name: 'syncNow', input: null } }),
+  };
+  await pMap(['act', 'syncNow'], async (name) => {
+    const { status } = await fetch(
+      `${urlOf('functions')}/${PROJECT_ID}/${FUNCTIONS_REGION}/${name}`,
+      request,
+    );
+    if (status !== 401)
+      throw new Error(`The function ${name} did not load. See emulators.log in ${SCRATCH}.`);
+  });
 }

@@ -1,10 +1,13 @@
+import { relative } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { MINUTE } from '@domain/time';
+import { ROOT } from '../scripts/bundleFunctions';
 import { EXPO_ENV, expoCommand } from '../scripts/expo';
-import { PORTS, urlOf } from './addresses';
+import { HOST, PORTS, urlOf } from './addresses';
 import { runDueJobs } from './jobs';
 import { LOGINS, PASSWORD } from './logins';
 import { startServer, supervise } from './processes';
+import { SCRATCH } from './scratch';
 import { seed } from './seed';
 import { startStack, warmCallables } from './stack';
 import { devClock } from './standIns/clock';
@@ -12,9 +15,20 @@ import { devClock } from './standIns/clock';
 supervise(async () => {
   console.log('Starting Danjang…');
   const backend = await startStack();
-  const expo = expoCommand('start', 'dev', '--localhost', '--port', String(PORTS.app));
+  const expo = expoCommand(
+    'start',
+    'dev',
+    HOST === '127.0.0.1' ? '--localhost' : '--lan',
+    '--port',
+    String(PORTS.app),
+  );
   // Expo listens on "localhost", which some systems would take to mean only IPv6.
-  const expoEnv = { ...EXPO_ENV, EXPO_UNSTABLE_HEADLESS: '1', NODE_OPTIONS: '--dns-result-order=ipv4first' };
+  const expoEnv = {
+    ...EXPO_ENV,
+    EXPO_UNSTABLE_HEADLESS: '1',
+    REACT_NATIVE_PACKAGER_HOSTNAME: HOST,
+    NODE_OPTIONS: '--dns-result-order=ipv4first',
+  };
   await Promise.all([
     seed(backend),
     warmCallables(),
@@ -30,7 +44,7 @@ ${Object.values(LOGINS)
   .map(({ email, name, role }) => `    ${email.padEnd(22)}${name}, ${role}`)
   .join('\n')}
 
-  Logs are in .cache/. Ctrl-C stops everything and drops the data.`);
+  Logs are in ${relative(ROOT, SCRATCH)}/. Ctrl-C stops everything and drops the data.`);
 
   for (let from = devClock.now(); ;) {
     await sleep(MINUTE - (devClock.now() % MINUTE));

@@ -6,14 +6,15 @@ import type { ReactElement } from 'react';
 import { connectFirebase } from '@/api/firebase';
 import { provideServices } from '@/config/services';
 import { App } from '../../App';
-import { HOST, PORTS, PROJECT_ID, urlOf } from '../addresses';
+import { PROJECT_ID } from '../addresses';
+import { addressOf, stack } from './origin';
 import { fakePush, followStandIns, offsetClock, usePhone } from './phone';
 import { Tray } from './Tray';
 
 const firebase = connectFirebase({ projectId: PROJECT_ID, apiKey: 'unused' });
-connectAuthEmulator(firebase.auth, urlOf('auth'), { disableWarnings: true });
-connectFirestoreEmulator(firebase.db, HOST, PORTS.firestore);
-connectFunctionsEmulator(firebase.functions, HOST, PORTS.functions);
+connectAuthEmulator(firebase.auth, addressOf('auth'), { disableWarnings: true });
+connectFirestoreEmulator(firebase.db, stack.host, stack.ports.firestore);
+connectFunctionsEmulator(firebase.functions, stack.host, stack.ports.functions);
 
 // The Auth emulator takes plain JSON for an ID token.
 const idToken = JSON.stringify({

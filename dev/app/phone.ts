@@ -4,8 +4,8 @@ import { create } from 'zustand';
 import type { Clock } from '@domain/ports';
 import { SECOND } from '@domain/time';
 import type { DevicePush } from '@/config/services';
-import { urlOf } from '../addresses';
 import type { RecordedPush } from '../standIns/pushRecorder';
+import { addressOf } from './origin';
 
 /** What the dev server tells one phone. */
 export interface PhoneReport {
@@ -38,7 +38,9 @@ const token = AsyncStorage.getItem(TOKEN_KEY).then(async (stored) => {
 
 export async function followStandIns(): Promise<void> {
   try {
-    const report = (await (await fetch(`${urlOf('standIns')}/phones/${await token}`)).json()) as PhoneReport;
+    const report = (await (
+      await fetch(`${addressOf('standIns')}/phones/${await token}`)
+    ).json()) as PhoneReport;
     const { ready, latestPush, shown } = usePhone.getState();
     const isNew = ready && report.latestPush?.data.inboxId !== latestPush?.data.inboxId;
     usePhone.setState({ ...report, ready: true, shown: isNew ? report.latestPush : shown });

@@ -1,10 +1,10 @@
 import { readFileSync, renameSync, writeFileSync } from 'node:fs';
-import { tmpdir, userInfo } from 'node:os';
 import { join } from 'node:path';
 import type { Clock } from '@domain/ports';
+import { SCRATCH } from '../scratch';
 
 // A file, because the emulator's workers must read the offset without waiting.
-const OFFSET_FILE = join(tmpdir(), `danjang-clock-${userInfo().username}`);
+const OFFSET_FILE = join(SCRATCH, 'clock');
 
 export const clockOffset = (): number => Number(readFileSync(OFFSET_FILE, 'utf8'));
 
