@@ -59,7 +59,7 @@ module.exports = defineConfig([
   {
     files: ['src/**'],
     ignores: ['src/api/**', 'src/config/services.ts'],
-    rules: forbid(['firebase/*'], 'Only src/api/ calls Firebase.'),
+    rules: forbid(['firebase/*', '@/api/call'], 'Only src/api/ calls Firebase.'),
   },
   { files: ['**/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
 ]);

@@ -67,6 +67,10 @@ service cloud.firestore {
           || (value.join(',').matches('[A-Za-z0-9-]{1,64}(,[A-Za-z0-9-]{1,64})*') && value.join(',').split(',') == value));
     }
 
+    match /release/current {
+      allow get;
+    }
+
     match /users/{userId} {
       allow get: if request.auth != null && userId == me() && (resource == null || resource.data.deletionRequestedAt == null);
       allow update: if isMe(userId)

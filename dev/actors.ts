@@ -25,10 +25,10 @@ export function callAs<Name extends CallableName>(
   { functions }: Server,
   uid: string | null,
   name: Name,
-  data: CallableInput<Name>,
+  input: CallableInput<Name>,
 ): Promise<CallableResult<Name>> {
-  const request = { data, auth: uid ? { uid } : undefined } as CallableRequest<unknown>;
-  return functions[name].run(request) as Promise<CallableResult<Name>>;
+  const request = { data: { name, input }, auth: uid ? { uid } : undefined } as CallableRequest<unknown>;
+  return functions.act.run(request) as Promise<CallableResult<Name>>;
 }
 
 export interface Person {

@@ -1,5 +1,6 @@
-import type { BrowserContextOptions, LaunchOptions, Locator, Page } from '@playwright/test';
-import { urlOf } from './addresses';
+import type { BrowserContextOptions, LaunchOptions, Locator, Page, Request } from '@playwright/test';
+import type { CallableName } from '@domain/callables';
+import { HOST, urlOf } from './addresses';
 import { PASSWORD } from './logins';
 import { chromiumPath } from './prerequisites';
 
@@ -10,7 +11,7 @@ export const launchOptions = (): LaunchOptions => ({
   args: [
     '--disable-background-networking',
     '--disable-gpu',
-    '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1',
+    `--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE ${HOST}`,
   ],
 });
 
@@ -39,6 +40,12 @@ export const text = (page: Page, words: string | RegExp): Locator =>
 export async function tap(scope: Scope, ...names: (string | RegExp)[]): Promise<void> {
   for (const name of names) await button(scope, name).click();
 }
+
+export const isAction = (request: Request, name: CallableName): boolean =>
+  request.url().endsWith('/act') && request.postDataJSON()?.data.name === name;
+
+export const answerTo = (page: Page, name: CallableName): Promise<unknown> =>
+  page.waitForResponse((response) => isAction(response.request(), name));
 
 export async function signIn(page: Page, email: string): Promise<void> {
   await page.locator('[autocomplete=email]').fill(email);

@@ -1,25 +1,23 @@
+import { z } from 'zod';
 import { isConfirmed } from './cleaning';
+import { day } from './fields';
 import type { Schedule } from './schedule';
-import { type Day, endOfDay, type Instant } from './time';
-
-interface Hold {
-  managerId: string;
-  date: Day;
-  until: Instant;
-}
+import { instant, reference } from './stored';
+import { endOfDay, type Instant } from './time';
 
 /**
  * Who may read an accommodation's access info and manual. A manager may while the access info was last
  * changed no later than their `readers` time, so a former manager keeps the code they knew and learns no new one.
  */
-export interface AccessLedger {
+export const accessLedgerSchema = z.object({
   /** Accepted, unfinished cleanings, by cleaning id. Each lasts to the end of its date. */
-  holds: Record<string, Hold>;
+  holds: z.record(z.string(), z.object({ managerId: reference, date: day, until: instant })),
   /** When each manager last finished a cleaning here. */
-  served: Record<string, Instant>;
+  served: z.record(z.string(), instant),
   /** The latest of a manager's holds and `served`. The security rules read this. */
-  readers: Record<string, Instant>;
-}
+  readers: z.record(z.string(), instant),
+});
+export type AccessLedger = z.output<typeof accessLedgerSchema>;
 
 export const NO_ACCESS: AccessLedger = { holds: {}, served: {}, readers: {} };
 

@@ -1,30 +1,30 @@
 import { z } from 'zod';
 import { because, id, optionalText, requiredText, typed } from './fields';
-import type { PushToken } from './ports';
+import { LANGUAGES } from './language';
 import { region } from './regions';
-import type { Instant } from './time';
+import { instant, reference } from './stored';
 
 export const ROLES = ['host', 'manager'] as const;
 export type Role = (typeof ROLES)[number];
 
-export const LANGUAGES = ['en', 'ko'] as const;
-export type Language = (typeof LANGUAGES)[number];
-
 export const NOTICE_SWITCHES = ['day_before', 'day_of', 'other'] as const;
 export type NoticeSwitch = (typeof NOTICE_SWITCHES)[number];
 
-export interface User {
-  id: string;
-  authId: string;
-  displayName: string;
-  language: Language;
-  notify: Record<NoticeSwitch, boolean>;
-  roles: Role[];
-  pushToken: string | null;
-  pushPlatform: PushToken['platform'] | null;
-  createdAt: Instant;
-  deletionRequestedAt: Instant | null;
-}
+export const PUSH_PLATFORMS = ['ios', 'android'] as const;
+
+export const userSchema = z.object({
+  id: reference,
+  authId: reference,
+  displayName: z.string(),
+  language: z.enum(LANGUAGES),
+  notify: z.object({ day_before: z.boolean(), day_of: z.boolean(), other: z.boolean() }),
+  roles: z.array(z.enum(ROLES)),
+  pushToken: z.string().nullable(),
+  pushPlatform: z.enum(PUSH_PLATFORMS).nullable(),
+  createdAt: instant,
+  deletionRequestedAt: instant.nullable(),
+});
+export type User = z.output<typeof userSchema>;
 
 const MAX_AREAS = 10;
 export const MAX_PORTFOLIO_PHOTOS = 12;
@@ -41,14 +41,20 @@ export const profileForm = nameForm.extend({
 });
 export type ProfileFields = z.output<typeof profileForm>;
 
-export interface ManagerProfile extends ProfileFields {
-  id: string;
-  /** The name in lower case, which is what the manager picker searches. */
-  nameKey: string;
+export const profileSchema = z.object({
+  id: reference,
+  name: z.string(),
+  /** The name in lower case, which the manager picker sorts by. */
+  nameKey: z.string(),
   /** Tells two managers with one name apart. */
-  code: string;
-  hidden: boolean;
-}
+  code: z.string(),
+  bio: z.string(),
+  areas: z.array(z.string()),
+  photoId: reference.nullable(),
+  portfolioIds: z.array(reference),
+  hidden: z.boolean(),
+});
+export type ManagerProfile = z.output<typeof profileSchema>;
 
 export const nameKeyOf = (name: string): string => name.trim().toLowerCase();
 
@@ -78,9 +84,10 @@ export const settlementForm = z.object({
   holderName: personName,
 });
 
-export interface SettlementAccount {
-  id: string;
-  bankName: string;
-  holderName: string;
-  lastDigits: string;
-}
+export const settlementAccountSchema = z.object({
+  id: reference,
+  bankName: z.string(),
+  holderName: z.string(),
+  lastDigits: z.string(),
+});
+export type SettlementAccount = z.output<typeof settlementAccountSchema>;

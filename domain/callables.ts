@@ -1,11 +1,11 @@
 import { z } from 'zod';
-import { LANGUAGES, roleForm, settlementForm } from './account';
+import { PUSH_PLATFORMS, roleForm, settlementForm } from './account';
 import { cleaningForm } from './cleaning';
 import type { SyncError } from './feeds/syncError';
 import { day, id } from './fields';
+import { LANGUAGES } from './language';
 import { MAX_LINKS_PER_CALL, photoTarget } from './photo';
 import { SLOTS } from './place';
-import { PUSH_PLATFORMS } from './ports';
 import { MAX_STEPS_PER_CALL, type Run, runStep } from './run';
 
 export const FUNCTIONS_REGION = 'asia-northeast3';

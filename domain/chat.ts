@@ -1,7 +1,9 @@
+import { z } from 'zod';
 import type { Cleaning } from './cleaning';
-import { present, unique } from './lists';
 import { requiredText } from './fields';
+import { present, unique } from './lists';
 import type { Schedule } from './schedule';
+import { databaseTime, reference } from './stored';
 import type { Day, Instant } from './time';
 
 export const messageText = requiredText(2000);
@@ -23,14 +25,15 @@ export interface Thread extends ThreadHead {
   activeAt?: Instant;
 }
 
-export interface Message {
-  id: string;
-  senderId: string;
-  senderName: string;
-  text: string | null;
-  photoId: string | null;
-  sentAt: Instant;
-}
+export const messageSchema = z.object({
+  id: reference,
+  senderId: reference,
+  senderName: z.string(),
+  text: z.string().nullable(),
+  photoId: reference.nullable(),
+  sentAt: databaseTime,
+});
+export type Message = z.output<typeof messageSchema>;
 
 export function placeThread({ place, managerNames }: Schedule): ThreadHead {
   const managerIds = present([place.dedicatedManagerId, place.backupManagerId]).filter((id) =>

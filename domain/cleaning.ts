@@ -1,56 +1,56 @@
 import { z } from 'zod';
 import { because, day, id, optionalText, timeOfDay } from './fields';
-import type { Slot } from './place';
-import type { Day, Instant, TimeOfDay } from './time';
+import { SLOTS } from './place';
+import { instant, reference } from './stored';
+import type { Day } from './time';
 
 export const DEFAULT_WINDOW = { windowStart: '11:00', windowEnd: '15:00' } as const;
 
 const NOT_STARTED = ['unassigned', 'requested', 'accepted'] as const;
 export const OPEN = [...NOT_STARTED, 'in_progress'] as const;
-export type Status = (typeof OPEN)[number] | 'done' | 'cancelled';
+const STATUSES = [...OPEN, 'done', 'cancelled'] as const;
+export type Status = (typeof STATUSES)[number];
 
 export const NEEDS_HOST = ['no_manager', 'declined', 'timed_out'] as const;
-export type UnassignedReason = (typeof NEEDS_HOST)[number] | 'waiting';
 
-export type CancelReason = 'host' | 'stay_gone' | 'unlinked' | 'archived' | 'host_left';
+const CANCEL_REASONS = ['host', 'stay_gone', 'unlinked', 'archived', 'host_left'] as const;
+export type CancelReason = (typeof CANCEL_REASONS)[number];
 
-export interface Decline {
-  managerId: string;
-  date: Day;
-  how: 'declined' | 'timed_out';
-}
+const decline = z.object({ managerId: reference, date: day, how: z.enum(['declined', 'timed_out']) });
+export type Decline = z.output<typeof decline>;
 
-export interface Cleaning {
-  id: string;
-  accommodationId: string;
-  bookingId: string | null;
-  source: 'booking' | 'manual';
-  date: Day;
-  windowStart: TimeOfDay;
-  windowEnd: TimeOfDay;
-  note: string;
-  fee: number;
-  status: Status;
-  unassignedReason: UnassignedReason | null;
-  cancelReason: CancelReason | null;
+export const cleaningSchema = z.object({
+  id: reference,
+  accommodationId: reference,
+  bookingId: reference.nullable(),
+  source: z.enum(['booking', 'manual']),
+  date: day,
+  windowStart: timeOfDay,
+  windowEnd: timeOfDay,
+  note: z.string(),
+  fee: z.int(),
+  status: z.enum(STATUSES),
+  unassignedReason: z.enum([...NEEDS_HOST, 'waiting']).nullable(),
+  cancelReason: z.enum(CANCEL_REASONS).nullable(),
   /** Whether it has stopped waiting behind an earlier cleaning. */
-  hadTurn: boolean;
-  declines: Decline[];
+  hadTurn: z.boolean(),
+  declines: z.array(decline),
   /** Null on a request to a manager whom the host picked for this cleaning. */
-  requestedTo: Slot | null;
-  /** When it was put on its date: made, moved or brought back. */
-  scheduledAt: Instant;
-  requestedAt: Instant | null;
-  startedAt: Instant | null;
-  finishedAt: Instant | null;
-  region: string;
+  requestedTo: z.enum(SLOTS).nullable(),
+  /** When it got its date and window: made, moved, edited or brought back. */
+  scheduledAt: instant,
+  requestedAt: instant.nullable(),
+  startedAt: instant.nullable(),
+  finishedAt: instant.nullable(),
+  region: z.string(),
   // Names are copied here so that a list needs no other read. A purge sets a person's id and names to null.
-  placeName: string | null;
-  hostId: string | null;
-  hostName: string | null;
-  managerId: string | null;
-  managerName: string | null;
-}
+  placeName: z.string().nullable(),
+  hostId: reference.nullable(),
+  hostName: z.string().nullable(),
+  managerId: reference.nullable(),
+  managerName: z.string().nullable(),
+});
+export type Cleaning = z.output<typeof cleaningSchema>;
 
 export const cleaningForm = z
   .object({

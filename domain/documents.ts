@@ -1,29 +1,54 @@
-import type { ManagerProfile, SettlementAccount, User } from './account';
-import type { Thread } from './chat';
-import type { Cleaning } from './cleaning';
-import type { OutsideCleaning } from './earnings';
-import type { Booking } from './feeds/stays';
-import type { Application, Posting } from './postings';
+import { z } from 'zod';
+import { profileSchema, settlementAccountSchema, userSchema } from './account';
+import { messageSchema, type Thread } from './chat';
+import { cleaningSchema } from './cleaning';
+import { outsideCleaningSchema } from './earnings';
+import { bookingSchema } from './feeds/stays';
 import type { InboxRow, OutboxEntry } from './notices/outbox';
-import type { AccessInfo, Accommodation, Feed, Manual } from './place';
-import type { Run } from './run';
+import {
+  accessInfoSchema,
+  accommodationSchema,
+  checklistItemSchema,
+  type Feed,
+  manualSchema,
+  supplyItemSchema,
+} from './place';
+import { applicationSchema, postingSchema } from './postings';
+import { releaseSchema } from './release';
+import { runSchema } from './run';
 
-/** The top-level collections that app and server share. Each document also holds its own id, as `id`. */
-export interface Documents {
-  users: User;
-  managerProfiles: ManagerProfile;
-  settlementAccounts: SettlementAccount;
-  accommodations: Accommodation;
-  feeds: Feed;
-  accessInfo: AccessInfo & { id: string };
-  manuals: Manual & { id: string };
-  bookings: Booking;
-  cleanings: Cleaning;
-  runs: Run;
-  outbox: OutboxEntry;
-  inbox: InboxRow;
-  threads: Thread;
-  outsideCleanings: OutsideCleaning;
-  jobPostings: Posting;
-  applications: Application;
-}
+/** The collections that the app reads, by name. The server adds its own in `functions/src/data/schemas.ts`. */
+export const DOCUMENTS = {
+  release: releaseSchema,
+  users: userSchema,
+  managerProfiles: profileSchema,
+  settlementAccounts: settlementAccountSchema,
+  accommodations: accommodationSchema,
+  checklist: checklistItemSchema,
+  supplies: supplyItemSchema,
+  feeds: z.custom<Feed>(),
+  accessInfo: accessInfoSchema,
+  manuals: manualSchema,
+  bookings: bookingSchema,
+  cleanings: cleaningSchema,
+  runs: runSchema,
+  outbox: z.custom<OutboxEntry>(),
+  inbox: z.custom<InboxRow>(),
+  threads: z.custom<Thread>(),
+  messages: messageSchema,
+  outsideCleanings: outsideCleaningSchema,
+  jobPostings: postingSchema,
+  applications: applicationSchema,
+};
+
+export type Documents = { [Name in keyof typeof DOCUMENTS]: z.output<(typeof DOCUMENTS)[Name]> };
+
+const PARENTS: Partial<Record<string, keyof Documents>> = {
+  checklist: 'accommodations',
+  supplies: 'accommodations',
+  messages: 'threads',
+};
+
+/** `parentId` is for the collections that lie under another's document. */
+export const collectionPath = (name: string, parentId?: string): string =>
+  parentId ? `${PARENTS[name]}/${parentId}/${name}` : name;

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { day, id } from './fields';
-import { type Instant, MINUTE } from './time';
+import { instant, reference } from './stored';
+import { MINUTE } from './time';
 
 const LONG_EDGE = 1600;
 /** The largest original that the app will open. */
@@ -22,16 +23,17 @@ export const photoTarget = z.discriminatedUnion('kind', [
 export type PhotoTarget = z.output<typeof photoTarget>;
 
 /** The server's record of an upload. */
-export interface Photo {
-  id: string;
+export const photoSchema = z.object({
+  id: reference,
   /** Null on a report's photo once its manager is purged. */
-  ownerId: string | null;
-  target: PhotoTarget;
-  storageKey: string;
+  ownerId: reference.nullable(),
+  target: photoTarget,
+  storageKey: z.string(),
   /** False until the bytes are in the store. */
-  stored: boolean;
-  uploadedAt: Instant;
-}
+  stored: z.boolean(),
+  uploadedAt: instant,
+});
+export type Photo = z.output<typeof photoSchema>;
 
 export interface Size {
   width: number;

@@ -1,8 +1,8 @@
 import { z } from 'zod';
+import { SYNC_ERRORS } from './feeds/syncError';
 import { because, feeText, id, optionalText, quantityText, requiredText } from './fields';
-import type { SyncError } from './feeds/syncError';
 import { region } from './regions';
-import type { Instant } from './time';
+import { instant, reference } from './stored';
 
 export const MAX_CHECKLIST_ITEMS = 200;
 export const MAX_SUPPLIES = 100;
@@ -25,16 +25,17 @@ export const placesForm = z.object({
 });
 
 /** The fields of an accommodation that only the server changes. */
-export interface SyncState {
-  syncStatus: 'ok' | 'failed' | 'none';
-  syncError: SyncError | null;
+const syncState = z.object({
+  syncStatus: z.enum(['ok', 'failed', 'none']),
+  syncError: z.enum(SYNC_ERRORS).nullable(),
   /** The last sync that succeeded. */
-  lastSyncAt: Instant | null;
+  lastSyncAt: instant.nullable(),
   /** A digest of the stays at that sync. */
-  syncDigest: string | null;
+  syncDigest: z.string().nullable(),
   /** Since when a feed that was full has been empty. */
-  emptySince: Instant | null;
-}
+  emptySince: instant.nullable(),
+});
+export type SyncState = z.output<typeof syncState>;
 
 export const NEVER_SYNCED: SyncState = {
   syncStatus: 'none',
@@ -44,10 +45,24 @@ export const NEVER_SYNCED: SyncState = {
   emptySince: null,
 };
 
-export interface Accommodation extends PlaceRow, SyncState {
-  hostId: string;
-  archived: boolean;
-}
+/** The fields of an accommodation that its host writes. The security rules list them too. */
+const hostFields = z.object({
+  name: z.string(),
+  region: z.string(),
+  feeAmount: z.int(),
+  dedicatedManagerId: reference.nullable(),
+  backupManagerId: reference.nullable(),
+  archived: z.boolean(),
+});
+export const HOST_FIELDS = hostFields.keyof().options;
+
+export const accommodationSchema = z.object({
+  id: reference,
+  hostId: reference,
+  ...hostFields.shape,
+  ...syncState.shape,
+});
+export type Accommodation = z.output<typeof accommodationSchema>;
 
 export interface Feed {
   /** The accommodation's id. */
@@ -66,18 +81,30 @@ export const accessForm = z.object({
   doorCode: optionalText(40),
   instructions: optionalText(2000),
 });
-export type AccessInfo = z.output<typeof accessForm>;
+
+export const accessInfoSchema = z.object({
+  address: z.string(),
+  doorCode: z.string(),
+  instructions: z.string(),
+});
+export type AccessInfo = z.output<typeof accessInfoSchema>;
 
 export const manualForm = z.object({ text: optionalText(20_000) });
-export type Manual = z.output<typeof manualForm>;
+
+export const manualSchema = z.object({ text: z.string() });
+export type Manual = z.output<typeof manualSchema>;
 
 export const zoneName = requiredText(40);
 export const checklistLine = z.object({ id, zone: zoneName, label: requiredText(120) });
 export type ChecklistLine = z.output<typeof checklistLine>;
 
-export interface ChecklistItem extends ChecklistLine {
-  order: number;
-}
+export const checklistItemSchema = z.object({
+  id: reference,
+  zone: z.string(),
+  label: z.string(),
+  order: z.int(),
+});
+export type ChecklistItem = z.output<typeof checklistItemSchema>;
 
 export const checklistForm = z.object({
   zones: z
@@ -96,9 +123,13 @@ export const checklistForm = z.object({
 export const supplyName = requiredText(60);
 const supplyRow = z.object({ id, name: supplyName, minQty: quantityText });
 
-export interface SupplyItem extends z.output<typeof supplyRow> {
-  order: number;
-}
+export const supplyItemSchema = z.object({
+  id: reference,
+  name: z.string(),
+  minQty: z.int(),
+  order: z.int(),
+});
+export type SupplyItem = z.output<typeof supplyItemSchema>;
 
 export const suppliesForm = z.object({
   supplies: z.array(supplyRow).max(MAX_SUPPLIES, because('too_many', MAX_SUPPLIES)),

@@ -1,11 +1,9 @@
-import type { Role } from './account';
+import type { PUSH_PLATFORMS, Role } from './account';
 import type { Instant } from './time';
 
 export interface Clock {
   now(): Instant;
 }
-
-export const PUSH_PLATFORMS = ['ios', 'android'] as const;
 
 export const ANDROID_CHANNEL = 'cleanings';
 

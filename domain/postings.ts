@@ -1,29 +1,38 @@
 import { z } from 'zod';
 import { because, day, feeText, id, optionalText, requiredText } from './fields';
 import { region } from './regions';
-import type { Instant } from './time';
+import { instant, reference } from './stored';
 
 export const postingForm = z
   .object({ id, region, startDate: day, endDate: day, fee: feeText, description: requiredText(2000) })
   .refine((form) => form.startDate <= form.endDate, { path: ['endDate'], ...because('date_order') });
 export type PostingFields = z.output<typeof postingForm>;
 
-export interface Posting extends PostingFields {
-  hostId: string;
-  status: 'open' | 'filled' | 'closed';
-  createdAt: Instant;
-}
+export const postingSchema = z.object({
+  id: reference,
+  hostId: reference,
+  region: z.string(),
+  startDate: day,
+  endDate: day,
+  fee: z.int(),
+  description: z.string(),
+  status: z.enum(['open', 'filled', 'closed']),
+  createdAt: instant,
+});
+export type Posting = z.output<typeof postingSchema>;
 
 export const applicationForm = z.object({ message: optionalText(500) });
 
-export interface Application extends z.output<typeof applicationForm> {
-  id: string;
-  postingId: string;
-  hostId: string;
-  managerId: string;
-  status: 'pending' | 'chosen' | 'rejected';
-  createdAt: Instant;
-}
+export const applicationSchema = z.object({
+  id: reference,
+  postingId: reference,
+  hostId: reference,
+  managerId: reference,
+  message: z.string(),
+  status: z.enum(['pending', 'chosen', 'rejected']),
+  createdAt: instant,
+});
+export type Application = z.output<typeof applicationSchema>;
 
 /** One id per pair, so nobody can apply twice. */
 export const applicationId = (postingId: string, managerId: string): string => `${postingId}_${managerId}`;

@@ -1,5 +1,6 @@
 /** Every reason for which the server turns a request down. The app has a sentence for each. */
 export const REFUSAL_REASONS = [
+  'upgrading',
   'signed_out',
   'account_deleted',
   'wrong_role',

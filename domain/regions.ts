@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import type { Language } from './account';
 import { because } from './fields';
+import type { Language } from './language';
 import provinces from './regions.json';
 
 interface Region {

@@ -10,7 +10,7 @@ import {
   zoneName,
 } from './place';
 import { Refusal, type RefusalReason } from './refusal';
-import type { Instant } from './time';
+import { instant } from './stored';
 
 export const MAX_PHOTOS_PER_KIND = 20;
 
@@ -45,28 +45,25 @@ export type RunStep = z.output<typeof runStep>;
 
 export const MAX_STEPS_PER_CALL = 100;
 
-export interface RunPhoto {
-  id: string;
-  kind: RunPhotoKind;
-  zone: string | null;
-  takenAt: Instant;
-}
+const runPhoto = z.object({ id, kind: z.enum(RUN_PHOTO_KINDS), zone: zoneName.nullable(), takenAt: instant });
+export type RunPhoto = z.output<typeof runPhoto>;
 
 /** What a manager recorded during a cleaning. Once finished, it is the report. */
-export interface Run {
+export const runSchema = z.object({
   /** The cleaning's id. */
-  id: string;
-  startedAt: Instant | null;
-  finishedAt: Instant | null;
-  checklist: ChecklistLine[];
-  answers: Record<string, Answer>;
-  shortages: Record<string, { name: string; missingQty: number }>;
-  photos: RunPhoto[];
+  id,
+  startedAt: instant.nullable(),
+  finishedAt: instant.nullable(),
+  checklist: z.array(checklistLine).max(MAX_CHECKLIST_ITEMS),
+  answers: z.record(id, answerForm),
+  shortages: z.record(id, z.object({ name: supplyName, missingQty: z.int() })),
+  photos: z.array(runPhoto).max(2 * MAX_PHOTOS_PER_KIND),
   /** The latest steps applied, so that one sent again is known. */
-  stepIds: string[];
+  stepIds: z.array(id),
   /** How many steps have been applied. */
-  revision: number;
-}
+  revision: z.int(),
+});
+export type Run = z.output<typeof runSchema>;
 
 export const emptyRun = (cleaningId: string): Run => ({
   id: cleaningId,

@@ -1,7 +1,7 @@
 import dayjs from 'dayjs';
 import 'dayjs/locale/ko';
 import utc from 'dayjs/plugin/utc';
-import type { Language } from './account';
+import type { Language } from './language';
 
 dayjs.extend(utc);
 

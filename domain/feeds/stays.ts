@@ -1,3 +1,6 @@
+import { z } from 'zod';
+import { day } from '../fields';
+import { reference } from '../stored';
 import type { Day } from '../time';
 
 export interface Stay {
@@ -12,15 +15,16 @@ export interface Calendar {
   joinsStays: boolean;
 }
 
-export interface Booking {
-  id: string;
-  accommodationId: string;
-  hostId: string;
-  externalUid: string;
-  checkIn: Day;
-  checkOut: Day;
-  cancelled: boolean;
-}
+export const bookingSchema = z.object({
+  id: reference,
+  accommodationId: reference,
+  hostId: reference,
+  externalUid: z.string(),
+  checkIn: day,
+  checkOut: day,
+  cancelled: z.boolean(),
+});
+export type Booking = z.output<typeof bookingSchema>;
 
 type Likeness = (booking: Booking, stay: Stay, today: Day) => boolean;
 

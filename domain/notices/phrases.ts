@@ -1,4 +1,4 @@
-import type { Language } from '../account';
+import type { Language } from '../language';
 
 const en = {
   deletedPlace: 'Deleted place',

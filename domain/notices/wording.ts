@@ -1,8 +1,8 @@
-import type { Language } from '../account';
+import type { Language } from '../language';
 import { present } from '../lists';
 import { type Day, daysBetween, formatDay } from '../time';
 import { type CleaningFacts, isReminder, type Recipient, type Subject } from './outbox';
-import { PHRASES, type Phrases } from './phrases';
+import { type Phrases, PHRASES } from './phrases';
 
 export interface Wording {
   title: string;

@@ -1,10 +1,11 @@
-import { runTransaction, serverTimestamp, type Timestamp } from 'firebase/firestore';
+import { runTransaction, serverTimestamp } from 'firebase/firestore';
 import type { Message, Thread } from '@domain/chat';
+import { collectionPath } from '@domain/documents';
 import { Refusal } from '@domain/refusal';
 import { services } from '@/config/services';
 import type { Source } from '@/store/live';
 import { currentUser } from '@/store/session';
-import { documentSource, listSource, mapSource, pathSource, ref, withinPatience } from './firestore';
+import { documentSource, listSource, ref, withinPatience } from './firestore';
 import { problemOf } from './problems';
 
 export const threadSource = (threadId: string): Source<Thread | null> => documentSource('threads', threadId);
@@ -24,24 +25,16 @@ export const activeThreadsSource = (userId: string, max: number): Source<Thread[
     max,
   });
 
-const messagesPath = (threadId: string): string => `threads/${threadId}/messages`;
-
 /** Newest first. */
 export const messagesSource = (threadId: string, max: number): Source<Message[]> =>
-  mapSource(
-    pathSource<Omit<Message, 'sentAt'> & { sentAt: Timestamp }>(messagesPath(threadId), {
-      order: ['sentAt', 'desc'],
-      max,
-    }),
-    (messages) => messages.map((message) => ({ ...message, sentAt: message.sentAt.toMillis() })),
-  );
+  listSource('messages', { parentId: threadId, order: ['sentAt', 'desc'], max });
 
 export type Draft = Pick<Message, 'id' | 'text' | 'photoId'>;
 
 /** A transaction fails rather than waits when offline, and sees whether an earlier attempt got through. */
 export async function postMessage(threadId: string, draft: Draft): Promise<void> {
   const { id: senderId, displayName: senderName } = currentUser();
-  const target = ref(messagesPath(threadId), draft.id);
+  const target = ref(collectionPath('messages', threadId), draft.id);
   try {
     await withinPatience(
       runTransaction(

@@ -3,6 +3,7 @@ import { byStartTime, type Cleaning, NEEDS_HOST, OPEN } from '@domain/cleaning';
 import type { Run } from '@domain/run';
 import type { Day, Month } from '@domain/time';
 import type { Source } from '@/store/live';
+import { serverAction } from './call';
 import { documentSource, type Filter, listSource, mapSource } from './firestore';
 
 export const cleaningSource = (cleaningId: string): Source<Cleaning | null> =>
@@ -61,3 +62,9 @@ export const runSource = ({ id, requestedAt }: Cleaning): Source<Run | null> => 
   key: `runs/${id}@${requestedAt}`,
   isNewer: (known, arriving) => (known?.revision ?? 0) > (arriving?.revision ?? 0),
 });
+
+export const addCleaning = serverAction('addCleaning');
+export const reassignCleaning = serverAction('reassignCleaning');
+export const cancelCleaning = serverAction('cancelCleaning');
+export const answerRequest = serverAction('answerRequest');
+export const recordRun = serverAction('recordRun');

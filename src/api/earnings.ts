@@ -3,6 +3,7 @@ import type { OutsideCleaning } from '@domain/earnings';
 import type { Month } from '@domain/time';
 import type { Source } from '@/store/live';
 import { currentUser } from '@/store/session';
+import { serverAction } from './call';
 import { inMonth } from './cleanings';
 import { documentSource, listSource, ref, write } from './firestore';
 
@@ -20,3 +21,5 @@ export const saveOutsideCleaning = (fields: Omit<OutsideCleaning, 'managerId'>):
 
 export const removeOutsideCleaning = (id: string): Promise<void> =>
   write((batch) => batch.delete(ref('outsideCleanings', id)));
+
+export const saveSettlementAccount = serverAction('saveSettlementAccount');

@@ -16,7 +16,9 @@ import {
   type WriteBatch,
 } from 'firebase/firestore';
 import pTimeout from 'p-timeout';
-import type { Documents } from '@domain/documents';
+import type { z } from 'zod';
+import { collectionPath, type Documents, DOCUMENTS } from '@domain/documents';
+import { present } from '@domain/lists';
 import { SECOND } from '@domain/time';
 import { services } from '@/config/services';
 import { onlineNow } from '@/store/connection';
@@ -49,13 +51,20 @@ function observer<Snapshot extends DocumentSnapshot | QuerySnapshot, T>(
   };
 }
 
+const SCHEMAS: { [Name in keyof Documents]: z.ZodType<Documents[Name]> } = DOCUMENTS;
+
+/** Null for a document that is missing or unreadable, so that a bad one takes no list down with it. */
+const parse = <Name extends keyof Documents>(
+  name: Name,
+  snapshot: DocumentSnapshot,
+): Documents[Name] | null => SCHEMAS[name].safeParse(snapshot.data()).data ?? null;
+
 /** Null while the document does not exist. */
 export function documentSource<Name extends keyof Documents>(
   name: Name,
   id: string,
 ): Source<Documents[Name] | null> {
-  const read = (snapshot: DocumentSnapshot): Documents[Name] | null =>
-    (snapshot.data() as Documents[Name] | undefined) ?? null;
+  const read = (snapshot: DocumentSnapshot): Documents[Name] | null => parse(name, snapshot);
   return {
     key: `${name}/${id}`,
     listen: (...handlers) => onSnapshot(ref(name, id), WITH_METADATA, observer(read, ...handlers)),
@@ -65,15 +74,21 @@ export function documentSource<Name extends keyof Documents>(
 export type Filter = [field: string, operator: WhereFilterOp, value: unknown];
 
 export interface Selection {
+  /** The document that the collection lies under, if it lies under one. */
+  parentId?: string;
   filters?: Filter[];
   order?: [field: string, direction?: OrderByDirection];
   max?: number;
 }
 
-/** The documents at any collection path, which the caller vouches to be of type `T`. */
-export function pathSource<T>(path: string, selection: Selection): Source<T[]> {
+export function listSource<Name extends keyof Documents>(
+  name: Name,
+  { parentId, ...selection }: Selection,
+): Source<Documents[Name][]> {
   const { filters = [], order, max } = selection;
-  const read = (snapshot: QuerySnapshot): T[] => snapshot.docs.map((document) => document.data() as T);
+  const path = collectionPath(name, parentId);
+  const read = (snapshot: QuerySnapshot): Documents[Name][] =>
+    present(snapshot.docs.map((document) => parse(name, document)));
   return {
     key: `${path}?${JSON.stringify(selection)}`,
     listen(...handlers) {
@@ -87,11 +102,6 @@ export function pathSource<T>(path: string, selection: Selection): Source<T[]> {
     },
   };
 }
-
-export const listSource = <Name extends keyof Documents>(
-  name: Name,
-  selection: Selection,
-): Source<Documents[Name][]> => pathSource(name, selection);
 
 export const mapSource = <From, To>(source: Source<From>, convert: (value: From) => To): Source<To> => ({
   key: source.key,

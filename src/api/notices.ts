@@ -3,6 +3,7 @@ import type { InboxRow, OutboxEntry, ReminderKind } from '@domain/notices/outbox
 import { reminderId } from '@domain/notices/reminders';
 import { services } from '@/config/services';
 import type { Source } from '@/store/live';
+import { serverAction } from './call';
 import { documentSource, listSource, ref } from './firestore';
 
 export const inboxSource = (userId: string, max: number): Source<InboxRow[]> =>
@@ -17,3 +18,6 @@ export const reminderSource = (cleaningId: string, kind: ReminderKind): Source<O
 export function markOpened(rowId: string): void {
   updateDoc(ref('inbox', rowId), { openedAt: services().clock.now() }).catch(() => undefined);
 }
+
+export const registerPushToken = serverAction('registerPushToken');
+export const releasePushToken = serverAction('releasePushToken');

@@ -1,10 +1,14 @@
 import DataLoader from 'dataloader';
 import { MAX_LINKS_PER_CALL } from '@domain/photo';
-import { call } from './call';
+import { serverAction } from './call';
+
+export const uploadPhoto = serverAction('uploadPhoto');
+
+const photoLinks = serverAction('photoLinks');
 
 const links = new DataLoader<string, string | null>(
   async (photoIds) => {
-    const found = await call('photoLinks', { photoIds: [...photoIds] });
+    const found = await photoLinks({ photoIds: [...photoIds] });
     return photoIds.map((id) => found[id] ?? null);
   },
   { cache: false, maxBatchSize: MAX_LINKS_PER_CALL },

@@ -1,17 +1,16 @@
 import { serverTimestamp } from 'firebase/firestore';
+import { collectionPath, type Documents } from '@domain/documents';
 import {
   type AccessInfo,
   type Accommodation,
-  type ChecklistItem,
   type Feed,
   type Manual,
   NEVER_SYNCED,
   type PlaceRow,
-  type SupplyItem,
 } from '@domain/place';
 import type { Source } from '@/store/live';
 import { currentUser } from '@/store/session';
-import { documentSource, listSource, mapSource, pathSource, ref, write } from './firestore';
+import { documentSource, listSource, mapSource, ref, write } from './firestore';
 
 export const placesSource = (hostId: string): Source<Accommodation[]> =>
   mapSource(listSource('accommodations', { filters: [['hostId', '==', hostId]] }), (places) =>
@@ -34,18 +33,12 @@ export const accessSource = (accommodationId: string): Source<AccessInfo> =>
 export const manualSource = (accommodationId: string): Source<Manual> =>
   mapSource(documentSource('manuals', accommodationId), (stored) => ({ text: stored?.text ?? '' }));
 
-interface Lists {
-  checklist: ChecklistItem;
-  supplies: SupplyItem;
-}
-
-const listPath = (accommodationId: string, list: keyof Lists): string =>
-  `accommodations/${accommodationId}/${list}`;
+type Lists = Pick<Documents, 'checklist' | 'supplies'>;
 
 export const placeListSource = <List extends keyof Lists>(
   accommodationId: string,
   list: List,
-): Source<Lists[List][]> => pathSource(listPath(accommodationId, list), { order: ['order'] });
+): Source<Lists[List][]> => listSource(list, { parentId: accommodationId, order: ['order'] });
 
 /** Of a known place only the edited fields are written, so that a change made elsewhere meanwhile is kept. */
 export function savePlaces(rows: PlaceRow[], known: PlaceRow[]): Promise<void> {
@@ -79,7 +72,7 @@ export function savePlaceList<List extends keyof Lists>(
   items: (Omit<Lists[List], 'order'> & { id: string })[],
   stored: Lists[List][],
 ): Promise<void> {
-  const path = listPath(accommodationId, list);
+  const path = collectionPath(list, accommodationId);
   const keptIds = new Set(items.map(({ id }) => id));
   return write((batch) => {
     items.forEach((item, order) => batch.set(ref(path, item.id), { ...item, order }));

@@ -3,6 +3,7 @@ import type { Day, Instant } from '@domain/time';
 import { services } from '@/config/services';
 import type { Source } from '@/store/live';
 import { currentUser } from '@/store/session';
+import { serverAction } from './call';
 import { documentSource, listSource, ref, write } from './firestore';
 
 export const postingSource = (postingId: string): Source<Posting | null> =>
@@ -63,3 +64,5 @@ export function applyTo({ id: postingId, hostId }: Posting, message: string): Pr
   };
   return write((batch) => batch.set(ref('applications', application.id), application));
 }
+
+export const chooseApplicant = serverAction('chooseApplicant');

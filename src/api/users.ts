@@ -7,6 +7,7 @@ import {
 } from '@domain/account';
 import type { Source } from '@/store/live';
 import { currentUser } from '@/store/session';
+import { serverAction } from './call';
 import { documentSource, type Filter, listSource, ref, write } from './firestore';
 
 export const userSource = (userId: string): Source<User | null> => documentSource('users', userId);
@@ -37,3 +38,6 @@ export function saveProfile(profile: ProfileFields): Promise<void> {
       .update(ref('users', id), { displayName: profile.name }),
   );
 }
+
+export const addRole = serverAction('addRole');
+export const requestDeletion = serverAction('requestDeletion');

@@ -1,7 +1,7 @@
 import { getLocales, type Locale, useLocales } from 'expo-localization';
 import { createInstance } from 'i18next';
 import { useMemo } from 'react';
-import { type Language, LANGUAGES } from '@domain/account';
+import { type Language, LANGUAGES } from '@domain/language';
 import { en } from './en';
 import { ko } from './ko';
 

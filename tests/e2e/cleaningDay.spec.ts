@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 import { PORTS } from '../../dev/addresses';
-import { button, card, field, pickPhoto, tab, tap, text } from '../../dev/browser';
+import { answerTo, button, card, field, isAction, pickPhoto, tab, tap, text } from '../../dev/browser';
 import { drawRoom } from '../../dev/drawRoom';
 import { confirm, expectPhoto, test } from './fixtures';
 
@@ -99,7 +99,7 @@ test('acceptance check 10: in airplane mode work shows "pending upload", and syn
   await expect(text(manager, 'pending upload · 4')).toBeVisible();
 
   await world.control('switches', { storage: false });
-  await Promise.all([manager.waitForResponse('**/uploadPhoto'), manager.context().setOffline(false)]);
+  await Promise.all([answerTo(manager, 'uploadPhoto'), manager.context().setOffline(false)]);
   await expect(text(manager, 'pending upload · 4')).toBeVisible();
   expect(await world.read('runs', cleaning.id)).toBeUndefined();
 
@@ -139,7 +139,7 @@ test('a whole run survives no server, a restart and a lost reply, with nothing t
 
   world.setTime('2026-09-03 19:00');
   let finishes = 0;
-  await manager.route('**/recordRun', async (route) => {
+  await manager.route('**/act', async (route) => {
     if (!route.request().postData().includes('"finish"') || finishes++ > 0) return route.continue();
     await route.fetch();
     await route.abort();
@@ -203,7 +203,9 @@ test('a refused step shows as failed with a retry, and sign-out warns before it 
   await tap(manager, 'Retry');
   await expect(text(manager, /pending upload|upload failed/)).toBeHidden();
 
-  await manager.route('**/recordRun', (route) => route.abort());
+  await manager.route('**/act', (route) =>
+    isAction(route.request(), 'recordRun') ? route.abort() : route.continue(),
+  );
   await tap(manager, 'Start', 'Back', 'Back');
   await tab(manager, 'Settings').click();
   await tap(manager, 'Sign out');

@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { test as base, expect } from '@playwright/test';
+import { expect, test as base } from '@playwright/test';
 import { createFunctions } from '@server/createFunctions';
 import { read } from '@server/data/collections';
 import { addPerson, addPlace, answer, callAs, describePlace } from '../../dev/actors';
 import { PROJECT_ID, urlOf } from '../../dev/addresses';
-import { field, hideTray, PHONE, signIn, tap } from '../../dev/browser';
+import { answerTo, field, hideTray, PHONE, signIn, tap } from '../../dev/browser';
 import { detailsOf } from '../../dev/seed';
 import { emptyProject } from '../../dev/services';
 import { setClockOffset } from '../../dev/standIns/clock';
@@ -100,7 +100,7 @@ export const test = base.extend({
       if (!tray) await hideTray(page);
       await page.goto('/');
       if (person) {
-        await Promise.all([page.waitForResponse('**/registerPushToken'), signIn(page, person.email)]);
+        await Promise.all([answerTo(page, 'registerPushToken'), signIn(page, person.email)]);
       }
       return Object.assign(page, { errors });
     });

@@ -45,12 +45,14 @@ const USER_CHANGES = {
 };
 
 export const functions = {
-  httpsCallable: (_functions, name) => async (input) => {
-    await Promise.resolve();
-    if (backend.callsToFail-- > 0) throw new Error('The server did not answer');
-    backend.calls.push([name, input]);
-    backend.documents['users/me'] = { ...backend.documents['users/me'], ...USER_CHANGES[name]?.(input) };
-    announce();
-    return { data: null };
-  },
+  httpsCallable:
+    () =>
+    async ({ name, input }) => {
+      await Promise.resolve();
+      if (backend.callsToFail-- > 0) throw new Error('The server did not answer');
+      backend.calls.push([name, input]);
+      backend.documents['users/me'] = { ...backend.documents['users/me'], ...USER_CHANGES[name]?.(input) };
+      announce();
+      return { data: null };
+    },
 };

@@ -16,6 +16,7 @@ async function setUp() {
 
   // For each document: who reads it, a change to try, who may make that change, and who may delete it.
   const documents = [
+    ['release/current', PEOPLE.join(' '), { oldestApp: '9.0.0' }],
     [`users/${host}`, 'host', { displayName: 'Minji', language: 'ko', 'notify.other': false }, 'host'],
     [`managerProfiles/${manager}`, 'host manager stranger', { bio: 'Careful' }, 'manager'],
     [`settlementAccounts/${manager}`, 'manager', { lastDigits: '0000' }],
@@ -256,7 +257,7 @@ test('nobody applies twice, to their own posting or to one that is not open', as
 test('a token that outlives a deletion request reads and writes nothing', async () => {
   const { db, host, manager, documents, whoCan } = await setUp();
   for (const userId of [host, manager]) await db.doc(`users/${userId}`).update({ deletionRequestedAt: 1 });
-  for (const [path, , change] of documents) {
+  for (const [path, , change] of documents.slice(1)) {
     expect.soft(await whoCan((client) => client.doc(path).get()), path).not.toMatch(/host|manager/);
     expect.soft(await whoCan((client) => client.doc(path).update(change)), path).toBe('');
   }

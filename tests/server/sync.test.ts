@@ -38,7 +38,7 @@ test('a feed with the same stays reads no bookings and changes one document', as
   expected[`accommodations/${world.place}`].lastSyncAt = seoul('2027-03-01 09:30');
   const opened = vi.spyOn(world.db, 'collection');
   await world.run('syncFeeds', '2027-03-01 09:30');
-  expect(new Set(opened.mock.calls.flat())).toEqual(new Set(['feeds', 'accommodations']));
+  expect(new Set(opened.mock.calls.flat())).toEqual(new Set(['release', 'feeds', 'accommodations']));
   expect(await dump(world)).toEqual(expected);
 });
 

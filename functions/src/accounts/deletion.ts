@@ -29,7 +29,7 @@ export async function withdraw(services: Services, userId: string): Promise<void
   const { db } = services;
   for (const field of ['hostId', 'dedicatedManagerId', 'backupManagerId']) {
     const places = each(table(db, 'accommodations').where(field, '==', userId));
-    await pMap(places, ({ id }) => leavePlace(services, id, userId), EACH_PLACE);
+    await pMap(places, ({ ref }) => leavePlace(services, ref.id, userId), EACH_PLACE);
   }
   await assignAround(services, userId);
   await updateAll(table(db, 'jobPostings').where('hostId', '==', userId).where('status', '==', 'open'), {

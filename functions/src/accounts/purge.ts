@@ -1,10 +1,10 @@
-import { FieldPath, FieldValue, type Query, type QueryDocumentSnapshot } from 'firebase-admin/firestore';
+import { FieldPath, FieldValue, type Query } from 'firebase-admin/firestore';
 import pMap from 'p-map';
 import type { Cleaning } from '@domain/cleaning';
 import type { Photo } from '@domain/photo';
 import { DAY } from '@domain/time';
 import { deleteAll, updateAll } from '../data/bulk';
-import { each, read, table } from '../data/collections';
+import { each, type Found, read, table } from '../data/collections';
 import { removePhoto } from '../media/remove';
 import type { Services } from '../services';
 import { withdraw } from './deletion';
@@ -12,16 +12,13 @@ import { withdraw } from './deletion';
 // By then the user's tokens have run out, and no reminder that names them is still being sent.
 const WAIT = DAY;
 
-async function forEach<T>(
-  query: Query<T>,
-  act: (doc: QueryDocumentSnapshot<T>) => Promise<unknown>,
-): Promise<void> {
+async function forEach<T>(query: Query<T>, act: (doc: Found<T>) => Promise<unknown>): Promise<void> {
   await pMap(each(query), act, { concurrency: 8 });
 }
 
 const removePhotos = (services: Services, field: string, value: string): Promise<void> =>
   forEach(table(services.db, 'photos').where(field, '==', value), (photo) =>
-    removePhoto(services, photo.data()),
+    removePhoto(services, photo.value),
   );
 
 async function removeCleaning(services: Services, { id }: Cleaning): Promise<void> {
@@ -33,15 +30,15 @@ async function removeCleaning(services: Services, { id }: Cleaning): Promise<voi
 async function purgeHost(services: Services, userId: string): Promise<void> {
   const { db } = services;
   await forEach(table(db, 'accommodations').where('hostId', '==', userId), async (place) => {
-    await forEach(table(db, 'threads').where('accommodationId', '==', place.id), async (thread) => {
-      await removePhotos(services, 'target.threadId', thread.id);
+    await forEach(table(db, 'threads').where('accommodationId', '==', place.ref.id), async (thread) => {
+      await removePhotos(services, 'target.threadId', thread.ref.id);
       await deleteAll(thread.ref.collection('messages'));
       await thread.ref.delete();
     });
     for (const name of ['checklist', 'supplies']) await deleteAll(place.ref.collection(name));
     const batch = db.batch();
     for (const name of ['feeds', 'accessInfo', 'manuals', 'schedules', 'accommodations'] as const) {
-      batch.delete(table(db, name).doc(place.id));
+      batch.delete(table(db, name).doc(place.ref.id));
     }
     await batch.commit();
   });
@@ -53,7 +50,7 @@ async function purgeHost(services: Services, userId: string): Promise<void> {
     'subject.placeName': null,
   });
   await forEach(table(db, 'cleanings').where('hostId', '==', userId), (doc) => {
-    const cleaning = doc.data();
+    const cleaning = doc.value;
     const isEarnedByAnother = cleaning.status === 'done' && ![null, userId].includes(cleaning.managerId);
     return isEarnedByAnother
       ? doc.ref.update({ hostId: null, hostName: null, placeName: null, note: '' })
@@ -69,9 +66,9 @@ async function isInReport({ db }: Services, { id, target }: Photo): Promise<bool
 async function purgeManager(services: Services, userId: string): Promise<void> {
   const { db } = services;
   await forEach(table(db, 'cleanings').where('managerId', '==', userId), (doc) =>
-    doc.data().hostId
+    doc.value.hostId
       ? doc.ref.update({ managerId: null, managerName: null })
-      : removeCleaning(services, doc.data()),
+      : removeCleaning(services, doc.value),
   );
   await updateAll(table(db, 'inbox').where('subject.cleaning.managerId', '==', userId), {
     'subject.cleaning.managerId': null,
@@ -98,9 +95,9 @@ async function purge(services: Services, userId: string): Promise<void> {
   await purgeManager(services, userId);
 
   await forEach(table(db, 'photos').where('ownerId', '==', userId), async (doc) =>
-    (await isInReport(services, doc.data()))
+    (await isInReport(services, doc.value))
       ? doc.ref.update({ ownerId: null })
-      : removePhoto(services, doc.data()),
+      : removePhoto(services, doc.value),
   );
   const threads = table(db, 'threads');
   await deleteAll(db.collectionGroup('messages').where('senderId', '==', userId));
@@ -121,5 +118,5 @@ async function purge(services: Services, userId: string): Promise<void> {
 
 export async function purgeAccounts(services: Services): Promise<void> {
   const due = table(services.db, 'users').where('deletionRequestedAt', '<=', services.clock.now() - WAIT);
-  await pMap(each(due), ({ id }) => purge(services, id), { concurrency: 1, stopOnError: false });
+  await pMap(each(due), ({ ref }) => purge(services, ref.id), { concurrency: 1, stopOnError: false });
 }

@@ -1,37 +1,19 @@
 import type {
   CollectionReference,
+  DocumentData,
+  DocumentReference,
   DocumentSnapshot,
   Firestore,
+  FirestoreDataConverter,
   Query,
   QueryDocumentSnapshot,
   Timestamp,
   WriteBatch,
 } from 'firebase-admin/firestore';
-import type { AccessLedger } from '@domain/access';
-import type { ThreadHead } from '@domain/chat';
-import { unique } from '@domain/lists';
-import type { Documents } from '@domain/documents';
-import type { Photo } from '@domain/photo';
-import type { Instant } from '@domain/time';
-
-/** The server's own record of an accommodation. Every change to its cleanings rewrites it, which puts them in order. */
-export interface ScheduleState {
-  revision: number;
-  nextCheckAt: Instant | null;
-  access: AccessLedger;
-  /** Everyone who holds an open cleaning here. The security rules read this. */
-  managerIds: string[];
-  thread: ThreadHead;
-}
-
-interface ServerDocuments extends Documents {
-  schedules: ScheduleState;
-  photos: Photo;
-  reminderTicks: { scannedAt: Instant };
-  settlementSecrets: { accountNumber: string };
-}
-
-type Name = keyof ServerDocuments;
+import { collectionPath } from '@domain/documents';
+import { present, unique } from '@domain/lists';
+import { SCHEMAS, type TableName, type Tables } from './schemas';
+import { passOver, UnreadableDocument } from './unreadable';
 
 export type Write = (batch: WriteBatch) => void;
 
@@ -41,44 +23,82 @@ export interface Versioned<T> {
   version: Timestamp;
 }
 
-export const table = <N extends Name>(db: Firestore, name: N): CollectionReference<ServerDocuments[N]> =>
-  db.collection(name) as CollectionReference<ServerDocuments[N]>;
-
-function versioned<T>(snapshot: DocumentSnapshot<T>): Versioned<T> | undefined {
-  const value = snapshot.data();
-  return value && snapshot.updateTime ? { value, version: snapshot.updateTime } : undefined;
+export interface Found<T> extends Versioned<T> {
+  ref: DocumentReference<T>;
 }
 
-export const readVersioned = async <N extends Name>(
+export function parseStored<N extends TableName>(name: N, path: string, data: unknown): Tables[N] {
+  const result = SCHEMAS[name].safeParse(data);
+  if (!result.success) throw new UnreadableDocument(path, result.error);
+  return result.data;
+}
+
+const converterOf = <N extends TableName>(name: N): FirestoreDataConverter<Tables[N]> => ({
+  toFirestore: (value) => value as DocumentData,
+  fromFirestore: (snapshot) => parseStored(name, snapshot.ref.path, snapshot.data()),
+});
+
+export const table = <N extends TableName>(
+  db: Firestore,
+  name: N,
+  parentId?: string,
+): CollectionReference<Tables[N]> =>
+  db.collection(collectionPath(name, parentId)).withConverter(converterOf(name));
+
+function found<T>(snapshot: DocumentSnapshot<T>): Found<T> | undefined {
+  const value = snapshot.data();
+  return value && snapshot.updateTime
+    ? { value, version: snapshot.updateTime, ref: snapshot.ref }
+    : undefined;
+}
+
+/** Those that exist and fit their schema. */
+export function readable<T>(snapshots: DocumentSnapshot<T>[]): Found<T>[] {
+  return present(
+    snapshots.map((snapshot) => {
+      try {
+        return found(snapshot);
+      } catch (error) {
+        return passOver(error);
+      }
+    }),
+  );
+}
+
+/** Rejects for an unreadable document, which must not be taken for a missing one. */
+export const readVersioned = async <N extends TableName>(
   db: Firestore,
   name: N,
   id: string,
-): Promise<Versioned<ServerDocuments[N]> | undefined> => versioned(await table(db, name).doc(id).get());
+): Promise<Found<Tables[N]> | undefined> => found(await table(db, name).doc(id).get());
 
-export const read = async <N extends Name>(
+export const read = async <N extends TableName>(
   db: Firestore,
   name: N,
   id: string,
-): Promise<ServerDocuments[N] | undefined> => (await readVersioned(db, name, id))?.value;
+): Promise<Tables[N] | undefined> => (await readVersioned(db, name, id))?.value;
 
-/** The documents that exist among `ids`, in one round trip. */
-export async function readMany<N extends Name>(
+/** In one round trip. */
+export async function snapshotsOf<N extends TableName>(
   db: Firestore,
   name: N,
   ids: string[],
-): Promise<Map<string, Versioned<ServerDocuments[N]>>> {
-  const found = new Map<string, Versioned<ServerDocuments[N]>>();
-  if (ids.length === 0) return found;
+): Promise<DocumentSnapshot<Tables[N]>[]> {
+  if (ids.length === 0) return [];
   const collection = table(db, name);
-  for (const snapshot of await db.getAll(...unique(ids).map((id) => collection.doc(id)))) {
-    const document = versioned(snapshot as DocumentSnapshot<ServerDocuments[N]>);
-    if (document) found.set(snapshot.id, document);
-  }
-  return found;
+  return (await db.getAll(...unique(ids).map((id) => collection.doc(id)))) as DocumentSnapshot<Tables[N]>[];
 }
 
+/** The readable documents among `ids`, by id. */
+export const readMany = async <N extends TableName>(
+  db: Firestore,
+  name: N,
+  ids: string[],
+): Promise<Map<string, Found<Tables[N]>>> =>
+  new Map(readable(await snapshotsOf(db, name, ids)).map((document) => [document.ref.id, document]));
+
 export const readAll = async <T>(query: Query<T>): Promise<T[]> =>
-  (await query.get()).docs.map((doc) => doc.data());
+  readable((await query.get()).docs).map(({ value }) => value);
 
 export const PAGE_SIZE = 200;
 
@@ -92,6 +112,6 @@ export async function* pages<T>(query: Query<T>): AsyncGenerator<QueryDocumentSn
   }
 }
 
-export async function* each<T>(query: Query<T>): AsyncGenerator<QueryDocumentSnapshot<T>> {
-  for await (const page of pages(query)) yield* page;
+export async function* each<T>(query: Query<T>): AsyncGenerator<Found<T>> {
+  for await (const page of pages(query)) yield* readable(page);
 }

@@ -2,10 +2,10 @@ import pMap from 'p-map';
 import { type Accommodation, type Feed, NEVER_SYNCED } from '@domain/place';
 import { Refusal } from '@domain/refusal';
 import { cancelCleaning, upcoming } from '@domain/schedule';
-import { changeSchedule } from '../schedule/changeSchedule';
 import type { Handler } from '../callable';
 import { readAsHost } from '../cleanings/ownership';
-import { pages, read, readMany, table, type Versioned } from '../data/collections';
+import { pages, read, readable, readMany, table, type Versioned } from '../data/collections';
+import { changeSchedule } from '../schedule/changeSchedule';
 import type { Services } from '../services';
 import { editBookings } from './bookings';
 import { syncFeed, syncPlace } from './syncFeed';
@@ -19,9 +19,9 @@ async function* linkedPlaces({ db }: Services): AsyncGenerator<[Feed, Versioned<
       'accommodations',
       page.map(({ id }) => id),
     );
-    for (const feed of page) {
-      const place = places.get(feed.id);
-      if (place) yield [feed.data(), place];
+    for (const feed of readable(page)) {
+      const place = places.get(feed.ref.id);
+      if (place) yield [feed.value, place];
     }
   }
 }

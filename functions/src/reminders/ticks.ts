@@ -1,7 +1,7 @@
 import pMap from 'p-map';
 import { reminderTime, type Tick, ticksDue } from '@domain/notices/reminders';
 import { MINUTE } from '@domain/time';
-import { PAGE_SIZE, pages, read, table } from '../data/collections';
+import { PAGE_SIZE, pages, read, readable, table } from '../data/collections';
 import { retryLostRaces } from '../data/races';
 import { deliver } from '../push/deliver';
 import { claim, type Leased } from '../push/outbox';
@@ -30,7 +30,7 @@ async function runTick(services: Services, { kind, date }: Tick): Promise<void> 
         await recordReminders(
           services,
           kind,
-          page.map((doc) => doc.data()),
+          readable(page).map(({ value }) => value),
         ),
       ),
     EACH_PAGE,
@@ -51,10 +51,7 @@ async function* claimDue(services: Services): AsyncGenerator<Leased[]> {
   for (;;) {
     const leased = await retryLostRaces(async () => {
       const { docs } = await due.get();
-      return claim(
-        services,
-        docs.map((doc) => ({ value: doc.data(), version: doc.updateTime })),
-      );
+      return claim(services, readable(docs));
     });
     if (leased.length === 0) return;
     yield leased;

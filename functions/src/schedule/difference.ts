@@ -1,14 +1,15 @@
 import { isDeepStrictEqual as same } from 'node:util';
 import type { Firestore } from 'firebase-admin/firestore';
 import { NO_ACCESS, updateAccess } from '@domain/access';
-import { cleaningThread, placeThread, type ThreadHead } from '@domain/chat';
 import { nextCheckAt } from '@domain/assignment';
-import { type Cleaning, isOpen, isConfirmed } from '@domain/cleaning';
+import { cleaningThread, placeThread, type ThreadHead } from '@domain/chat';
+import { type Cleaning, isConfirmed, isOpen } from '@domain/cleaning';
 import { present, unique } from '@domain/lists';
 import { noticeOfChange } from '@domain/notices/changes';
 import type { Notice } from '@domain/notices/outbox';
-import { type ScheduleState, table, type Write } from '../data/collections';
+import { table, type Write } from '../data/collections';
 import { saveIfUnchanged } from '../data/races';
+import type { ScheduleState } from '../data/schemas';
 import type { LoadedSchedule } from './loadSchedule';
 
 function nextState({ schedule, state, databaseNow }: LoadedSchedule): ScheduleState {

@@ -4,7 +4,8 @@ import { present } from '@domain/lists';
 import type { Accommodation } from '@domain/place';
 import { LOOKBACK_DAYS, type Schedule } from '@domain/schedule';
 import { addDays, dayOf, type Instant } from '@domain/time';
-import { readMany, readVersioned, type ScheduleState, table, type Versioned } from '../data/collections';
+import { readable, readMany, readVersioned, table, type Versioned } from '../data/collections';
+import type { ScheduleState } from '../data/schemas';
 import type { Services } from '../services';
 
 export interface Extras {
@@ -41,7 +42,7 @@ export async function loadSchedule(
     .where('accommodationId', '==', accommodationId)
     .where('date', '>=', addDays(today, -LOOKBACK_DAYS))
     .get();
-  const cleanings = new Map(recent.docs.map((doc) => [doc.id, doc.data()]));
+  const cleanings = new Map(readable(recent.docs).map(({ value }) => [value.id, value]));
   const olderIds = cleaningIds.filter((id) => !cleanings.has(id));
   for (const [id, { value }] of await readMany(db, 'cleanings', olderIds)) cleanings.set(id, value);
 

@@ -2,8 +2,10 @@ import pMap from 'p-map';
 import { ROLES } from '@domain/account';
 import { OPEN } from '@domain/cleaning';
 import { groupBy } from '@domain/lists';
-import type { Accommodation } from '@domain/place';
+import { type Accommodation, HOST_FIELDS } from '@domain/place';
+import type { Change } from '../data/change';
 import { each, readAll, table } from '../data/collections';
+import { passOver } from '../data/unreadable';
 import { syncPlace } from '../feeds/syncFeed';
 import type { Services } from '../services';
 import { changeSchedule } from './changeSchedule';
@@ -13,24 +15,14 @@ export const EACH_PLACE = { concurrency: 16, stopOnError: false };
 /** Time-outs, the 17:00 last call and the turn of the day. */
 export async function assignDue(services: Services): Promise<void> {
   const due = table(services.db, 'schedules').where('nextCheckAt', '<=', services.clock.now());
-  await pMap(each(due), ({ id }) => changeSchedule(services, id), EACH_PLACE);
+  await pMap(each(due), ({ ref }) => changeSchedule(services, ref.id).catch(passOver), EACH_PLACE);
 }
-
-const HOST_FIELDS = [
-  'name',
-  'region',
-  'feeAmount',
-  'dedicatedManagerId',
-  'backupManagerId',
-  'archived',
-] as const;
 
 export async function followPlace(
   services: Services,
-  before: Partial<Accommodation> | undefined,
-  after: Partial<Accommodation> | undefined,
+  { before, after }: Change<Accommodation>,
 ): Promise<void> {
-  if (!after?.id || HOST_FIELDS.every((field) => before?.[field] === after[field])) return;
+  if (!after || HOST_FIELDS.every((field) => before?.[field] === after[field])) return;
   await changeSchedule(services, after.id);
   if (before?.archived && !after.archived) await syncPlace(services, after.id);
 }

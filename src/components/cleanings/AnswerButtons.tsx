@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { answerDeadline } from '@domain/assignment';
 import type { Cleaning } from '@domain/cleaning';
-import { call } from '@/api/call';
+import { answerRequest } from '@/api/cleanings';
 import { Button } from '@/components/ui/Button';
 import { IconLine } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/layout';
@@ -12,7 +12,7 @@ import { toast } from '@/store/prompts';
 
 export function AnswerButtons({ cleaning }: { cleaning: Cleaning }): ReactElement {
   const send = (answer: 'accept' | 'decline') => async (): Promise<void> => {
-    await call('answerRequest', { cleaningId: cleaning.id, date: cleaning.date, answer });
+    await answerRequest({ cleaningId: cleaning.id, date: cleaning.date, answer });
     toast(t(`cleaning.answered.${answer}`));
   };
   const accept = useAction(send('accept'));

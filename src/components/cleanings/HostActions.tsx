@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import type { Cleaning } from '@domain/cleaning';
-import { call } from '@/api/call';
+import { cancelCleaning, reassignCleaning } from '@/api/cleanings';
 import { ManagerPicker } from '@/components/people/ManagerPicker';
 import { Button } from '@/components/ui/Button';
 import { Column, Row } from '@/components/ui/layout';
@@ -11,14 +11,14 @@ import { confirm } from '@/store/prompts';
 /** What a host can do until a cleaning starts. */
 export function HostActions({ cleaning: { id: cleaningId, region } }: { cleaning: Cleaning }): ReactElement {
   const [picking, setPicking] = useState(false);
-  const reassign = useAction((managerId: string) => call('reassignCleaning', { cleaningId, managerId }));
+  const reassign = useAction((managerId: string) => reassignCleaning({ cleaningId, managerId }));
   const cancel = useAction(async () => {
     const question = {
       title: t('cleaning.cancelTitle'),
       body: t('cleaning.cancelBody'),
       action: t('cleaning.cancel'),
     };
-    if (await confirm({ ...question, destructive: true })) await call('cancelCleaning', { cleaningId });
+    if (await confirm({ ...question, destructive: true })) await cancelCleaning({ cleaningId });
   });
   return (
     <Row>

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { roleForm, ROLES, type User } from '@domain/account';
 import { accountDetails } from '@/api/auth';
-import { call } from '@/api/call';
+import { addRole } from '@/api/users';
 import { ChoiceField, REGION_CHOICES } from '@/components/form/ChoiceField';
 import { Submit } from '@/components/form/Submit';
 import { TextField } from '@/components/form/TextField';
@@ -17,7 +17,7 @@ export function RoleForm({ user, onAdded }: { user?: User; onAdded?(): void }): 
   const offered = ROLES.filter((role) => !user?.roles.includes(role));
   const initial = { role: offered[0], displayName: user?.displayName ?? accountDetails().name, area: null };
   const form = useSubmitForm(roleForm, initial, async (choice) => {
-    await call('addRole', { ...choice, language: language() });
+    await addRole({ ...choice, language: language() });
     onAdded?.();
   });
   const { value: chosen, onChange } = useController({ control: form.control, name: 'role' }).field;

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { type Accommodation, type Feed, feedForm } from '@domain/place';
-import { call } from '@/api/call';
+import { syncNow, unlinkFeed } from '@/api/calendars';
 import { feedSource, saveFeed } from '@/api/places';
 import { Submit } from '@/components/form/Submit';
 import { EXACT_TEXT, TextField } from '@/components/form/TextField';
@@ -23,7 +23,7 @@ function LinkForm({ place, feed }: { place: Accommodation; feed: Feed | null }):
   const form = useSubmitForm(feedForm, { url: feed?.url ?? '' }, async ({ url }, { reset }) => {
     if (url !== feed?.url) await saveFeed({ id: accommodationId, url });
     reset({ url });
-    if ((await call('syncNow', { accommodationId })).error === null) toast(t('feed.synced'));
+    if ((await syncNow({ accommodationId })).error === null) toast(t('feed.synced'));
   });
   useLeaveGuard(form.formState.isDirty);
   const unlink = useAction(async () => {
@@ -36,7 +36,7 @@ function LinkForm({ place, feed }: { place: Accommodation; feed: Feed | null }):
       }))
     )
       return;
-    await call('unlinkFeed', { accommodationId });
+    await unlinkFeed({ accommodationId });
     form.reset({ url: '' });
   });
 

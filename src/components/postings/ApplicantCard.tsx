@@ -1,10 +1,10 @@
 import { type ReactElement, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { CALLABLE_INPUTS } from '@domain/callables';
-import type { Application } from '@domain/postings';
 import { SLOTS } from '@domain/place';
-import { call } from '@/api/call';
+import type { Application } from '@domain/postings';
 import { placesSource } from '@/api/places';
+import { chooseApplicant } from '@/api/postings';
 import { profileSource } from '@/api/users';
 import { ChoiceField, placeChoices } from '@/components/form/ChoiceField';
 import { Submit } from '@/components/form/Submit';
@@ -35,7 +35,7 @@ function ChoiceForm({
     CALLABLE_INPUTS.chooseApplicant,
     { postingId, managerId, accommodationId: '', slot: 'dedicated' },
     async (choice) => {
-      await call('chooseApplicant', choice);
+      await chooseApplicant(choice);
       onDone();
     },
   );

@@ -1,8 +1,8 @@
 import type { PhotoTarget } from '@domain/photo';
 import { Refusal, type RefusalReason } from '@domain/refusal';
-import { call } from '@/api/call';
 import { postMessage } from '@/api/chat';
-import { runSource } from '@/api/cleanings';
+import { recordRun, runSource } from '@/api/cleanings';
+import { uploadPhoto } from '@/api/photos';
 import { photoFiles } from '@/features/photos/files';
 import { publish } from '@/store/live';
 import {
@@ -29,7 +29,7 @@ const INTERRUPTIONS: RefusalReason[] = [
 async function upload(photoId: string, target: PhotoTarget): Promise<void> {
   const base64 = await photoFiles.read(photoId);
   if (base64 === null) throw new Refusal('photo_missing');
-  await call('uploadPhoto', { photoId, target, base64 });
+  await uploadPhoto({ photoId, target, base64 });
 }
 
 async function sendMessage({ threadId, draft }: QueuedMessage): Promise<void> {
@@ -44,7 +44,7 @@ async function sendSteps({ cleaning }: LocalRun, queued: QueuedStep[]): Promise<
     if (action.type === 'photo') await upload(action.photoId, { kind: action.kind, ...target });
   }
   // The reply is shown before the steps leave the queue, or they would blink out until the listener caught up.
-  publish(runSource(cleaning), await call('recordRun', { ...target, steps }));
+  publish(runSource(cleaning), await recordRun({ ...target, steps }));
 }
 
 function interrupt(first: QueuedStep, reason: RefusalReason): void {

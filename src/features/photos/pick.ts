@@ -2,7 +2,7 @@ import { randomUUID } from 'expo-crypto';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 import { fitLongEdge, MAX_ORIGINAL_BYTES } from '@domain/photo';
-import { call } from '@/api/call';
+import { uploadPhoto } from '@/api/photos';
 import { LocalProblem } from '@/api/problems';
 import { t } from '@/i18n';
 import { confirm } from '@/store/prompts';
@@ -58,6 +58,6 @@ export async function pickForQueue(origin: PhotoOrigin): Promise<string | null> 
 /** Uploads a photo for the user's profile, and returns its id. */
 export async function pickForProfile(): Promise<string | null> {
   const photo = await pick('library');
-  if (photo) await call('uploadPhoto', { ...photo, target: { kind: 'portfolio' } });
+  if (photo) await uploadPhoto({ ...photo, target: { kind: 'portfolio' } });
   return photo?.photoId ?? null;
 }

@@ -1,6 +1,7 @@
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
-import { ANDROID_CHANNEL, PUSH_PLATFORMS, type PushToken } from '@domain/ports';
+import { PUSH_PLATFORMS } from '@domain/account';
+import { ANDROID_CHANNEL, type PushToken } from '@domain/ports';
 import type { DevicePush } from '@/config/services';
 import { t } from '@/i18n';
 

@@ -1,8 +1,8 @@
 import { AppState } from 'react-native';
 import { create } from 'zustand';
 import type { PushToken } from '@domain/ports';
-import { call } from '@/api/call';
 import { withinPatience } from '@/api/firestore';
+import { registerPushToken, releasePushToken } from '@/api/notices';
 import { services, type Stop } from '@/config/services';
 import { language } from '@/i18n';
 import { backoff } from '@/store/live';
@@ -28,7 +28,7 @@ export function keepPushRegistered(userId: string): Stop {
     if (stopped || !device) return;
     usePush.setState({ device });
     const isStored = stored === device.token && useSession.getState().member?.user.pushToken === device.token;
-    if (!isStored) await call('registerPushToken', { ...device, language: language() });
+    if (!isStored) await registerPushToken({ ...device, language: language() });
     stored = device.token;
   }
 
@@ -38,7 +38,7 @@ export function keepPushRegistered(userId: string): Stop {
     if (allowed) return store(await push.register(userId));
     // A push to a phone that shows none must read "no device", not "sent".
     const device = useSession.getState().member?.user.pushToken ? await push.register(userId) : null;
-    if (device && !stopped) await call('releasePushToken', device);
+    if (device && !stopped) await releasePushToken(device);
   }
 
   function persist(attempt: Promise<void>): void {
@@ -76,7 +76,7 @@ export async function releasePush(): Promise<void> {
   const { device } = usePush.getState();
   usePush.setState({ device: null, denied: false });
   await Promise.allSettled([
-    device && useSession.getState().member && withinPatience(call('releasePushToken', device)),
+    device && useSession.getState().member && withinPatience(releasePushToken(device)),
     withinPatience(services().push.unregister()),
   ]);
 }

@@ -1,5 +1,5 @@
 import { endAuth } from '@/api/auth';
-import { call } from '@/api/call';
+import { requestDeletion } from '@/api/users';
 import { eraseQueue, useQueue } from '@/features/offline/queue';
 import { releasePush } from '@/features/push/registration';
 import { t } from '@/i18n';
@@ -31,7 +31,7 @@ export async function deleteAccount(): Promise<void> {
     action: t('settings.deleteAction'),
   };
   if (!(await confirm({ ...question, destructive: true }))) return;
-  await call('requestDeletion', { confirmed: true });
+  await requestDeletion({ confirmed: true });
   await leavePhone(id);
   toast(t('settings.deleted'));
 }

@@ -113,5 +113,6 @@ export const common = {
     photo_broken: 'That file cannot be opened as a photo.',
     photo_too_large: 'That photo is too large. Choose one under 40 MB.',
     posting_closed: 'This posting is no longer open.',
+    upgrading: 'Danjang is being upgraded. Try again in a few minutes.',
   },
 };

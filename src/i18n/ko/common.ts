@@ -114,5 +114,6 @@ export const common: typeof english = {
     photo_broken: '사진으로 열 수 없는 파일이에요.',
     photo_too_large: '사진이 너무 커요. 40MB 이하로 선택해 주세요.',
     posting_closed: '이미 마감된 공고예요.',
+    upgrading: '서비스를 업데이트하고 있어요. 잠시 후 다시 시도해 주세요.',
   },
 };

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { cleaningForm, DEFAULT_WINDOW } from '@domain/cleaning';
 import type { Accommodation } from '@domain/place';
 import { addDays } from '@domain/time';
-import { call } from '@/api/call';
+import { addCleaning } from '@/api/cleanings';
 import { placesSource } from '@/api/places';
 import { ChoiceField, placeChoices } from '@/components/form/ChoiceField';
 import { MomentField } from '@/components/form/MomentField';
@@ -35,7 +35,7 @@ function CleaningForm({
     ...DEFAULT_WINDOW,
     note: '',
   };
-  const form = useEditor(cleaningForm, initial, (cleaning) => call('addCleaning', cleaning), 'close');
+  const form = useEditor(cleaningForm, initial, (cleaning) => addCleaning(cleaning), 'close');
   const { control } = form;
   return (
     <Body footer={<Submit form={form} />}>

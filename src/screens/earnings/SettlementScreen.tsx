@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { type SettlementAccount, settlementForm } from '@domain/account';
-import { call } from '@/api/call';
-import { settlementSource } from '@/api/earnings';
+import { saveSettlementAccount, settlementSource } from '@/api/earnings';
 import { Submit } from '@/components/form/Submit';
 import { TextField } from '@/components/form/TextField';
 import { Banner } from '@/components/ui/Banner';
@@ -21,7 +20,7 @@ function AccountForm({ account }: { account: SettlementAccount | null }): ReactE
     accountNumber: '',
     holderName: account?.holderName ?? user.displayName,
   };
-  const form = useEditor(settlementForm, initial, (fields) => call('saveSettlementAccount', fields), 'close');
+  const form = useEditor(settlementForm, initial, (fields) => saveSettlementAccount(fields), 'close');
   return (
     <Body footer={<Submit form={form} />}>
       {account && (

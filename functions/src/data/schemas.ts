@@ -1,0 +1,31 @@
+import { z } from 'zod';
+import { accessLedgerSchema } from '@domain/access';
+import type { ThreadHead } from '@domain/chat';
+import { DOCUMENTS } from '@domain/documents';
+import { photoSchema } from '@domain/photo';
+import { instant, reference } from '@domain/stored';
+
+/** The server's own record of an accommodation. Every change to its cleanings rewrites it, which puts them in order. */
+const scheduleState = z.object({
+  revision: z.int(),
+  nextCheckAt: instant.nullable(),
+  access: accessLedgerSchema,
+  /** Everyone who holds an open cleaning here. The security rules read this. */
+  managerIds: z.array(reference),
+  thread: z.custom<ThreadHead>(),
+});
+export type ScheduleState = z.output<typeof scheduleState>;
+
+const ALL = {
+  ...DOCUMENTS,
+  schedules: scheduleState,
+  photos: photoSchema,
+  reminderTicks: z.object({ scannedAt: instant }),
+  settlementSecrets: z.object({ accountNumber: z.string() }),
+};
+
+export type TableName = keyof typeof ALL;
+export type Tables = { [Name in TableName]: z.output<(typeof ALL)[Name]> };
+
+/** Every collection, the server's own included. */
+export const SCHEMAS: { [Name in TableName]: z.ZodType<Tables[Name]> } = ALL;

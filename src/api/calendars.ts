@@ -1,0 +1,4 @@
+import { serverAction } from './call';
+
+export const syncNow = serverAction('syncNow');
+export const unlinkFeed = serverAction('unlinkFeed');
