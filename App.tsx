@@ -3,10 +3,11 @@ import { type ReactElement, useEffect } from 'react';
 import { View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { Question } from '@/components/ui/Question';
 import { CrashGuard } from '@/components/ui/CrashGuard';
+import { Question } from '@/components/ui/Question';
 import { Toast } from '@/components/ui/Toast';
 import { watchConnection } from '@/features/offline/connection';
+import { keepLeaving } from '@/features/push/leaving';
 import { watchSession } from '@/features/session/watchSession';
 import { usePhoneLanguage } from '@/i18n';
 import { RootNavigator } from '@/navigation/RootNavigator';
@@ -19,6 +20,7 @@ export function App(): ReactElement {
   const language = usePhoneLanguage();
   useEffect(() => watchSession(), []);
   useEffect(() => watchConnection(), []);
+  useEffect(() => keepLeaving(), []);
 
   return (
     <GestureHandlerRootView style={styles.window}>

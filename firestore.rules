@@ -32,8 +32,9 @@ service cloud.firestore {
     function isPartyTo(document) {
       return isMe(document.hostId) || isMe(document.managerId);
     }
+    // For the access info and the manual: a manager reads nothing that was written after her work there.
     function mayEnter(accommodationId) {
-      let changedAt = exists(pathOf('accessInfo', accommodationId)) ? stored('accessInfo', accommodationId).changedAt.toMillis() : 0;
+      let changedAt = resource == null ? 0 : resource.data.changedAt.toMillis();
       return isActive() && changedAt <= stored('schedules', accommodationId).access.readers[me()];
     }
 
@@ -61,6 +62,10 @@ service cloud.firestore {
     function isDay(value) {
       return value is string && value.matches('[0-9]{4}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])');
     }
+    function isTime(value) {
+      return value is string && value.matches('([01][0-9]|2[0-3]):[0-5][0-9]');
+    }
+
     function isIdList(value, max) {
       return value is list && value.size() <= max
         && (value.size() == 0
@@ -74,11 +79,13 @@ service cloud.firestore {
     match /users/{userId} {
       allow get: if request.auth != null && userId == me() && (resource == null || resource.data.deletionRequestedAt == null);
       allow update: if isMe(userId)
-        && changesOnly(['displayName', 'language', 'notify'])
+        && changesOnly(['displayName', 'language', 'notify', 'daysOff'])
         && isText(incoming().displayName, 1, 40)
         && incoming().language in ['en', 'ko']
-        && incoming().notify.size() == 3
-        && incoming().notify.day_before is bool && incoming().notify.day_of is bool && incoming().notify.other is bool;
+        && incoming().notify.size() == 4
+        && incoming().notify.day_before is bool && incoming().notify.day_of is bool && incoming().notify.other is bool && incoming().notify.chat is bool
+        && incoming().daysOff is list && incoming().daysOff.size() <= 7
+        && incoming().daysOff.hasOnly([0, 1, 2, 3, 4, 5, 6]);
     }
 
     match /managerProfiles/{userId} {
@@ -98,10 +105,13 @@ service cloud.firestore {
 
     match /accommodations/{accommodationId} {
       function hostFields() {
-        return ['name', 'region', 'feeAmount', 'dedicatedManagerId', 'backupManagerId', 'archived'];
+        return ['name', 'region', 'feeAmount', 'dedicatedManagerId', 'backupManagerId', 'archived',
+          'windowStart', 'windowEnd', 'keptIds', 'saveId'];
       }
       function isValidPlace(place) {
         return isText(place.name, 1, 60) && isId(place.region) && isFee(place.feeAmount) && place.archived is bool
+          && isTime(place.windowStart) && isTime(place.windowEnd) && place.windowStart < place.windowEnd
+          && isIdList(place.keptIds, 2) && (place.saveId == null || isText(place.saveId, 1, 129))
           && (place.dedicatedManagerId == null || isId(place.dedicatedManagerId))
           && (place.backupManagerId == null || isId(place.backupManagerId));
       }
@@ -148,24 +158,39 @@ service cloud.firestore {
 
     match /manuals/{accommodationId} {
       allow get: if isHostOf(accommodationId) || mayEnter(accommodationId);
-      allow create, update: if isHostOf(accommodationId) && hasExactly(accommodationId, ['text']) && isText(incoming().text, 0, 20000);
+      allow create, update: if isHostOf(accommodationId) && hasExactly(accommodationId, ['text', 'changedAt'])
+        && incoming().changedAt == request.time && isText(incoming().text, 0, 20000);
     }
 
     match /bookings/{bookingId} {
       allow read: if isMe(resource.data.hostId);
     }
 
-    match /cleanings/{cleaningId} {
+    match /schedules/{accommodationId} {
+      allow get: if isHostOf(accommodationId);
+    }
+
+    // A question's id starts with its accommodation's. The host answers no by deleting it.
+    match /questions/{questionId} {
+      allow read: if isMe(resource.data.hostId);
+      allow delete: if isHostOf(questionId.split('_')[0]);
+    }
+
+    match /relations/{relationId} {
       allow read: if isPartyTo(resource.data);
+    }
+
+    match /cleanings/{cleaningId} {
+      allow read: if isPartyTo(resource.data) || isMe(resource.data.secondId) || isMe(resource.data.expectedId);
     }
 
     match /runs/{cleaningId} {
       allow get: if isPartyTo(stored('cleanings', cleaningId));
     }
 
-    // Of the outbox, only reminders can be read.
+    // Of the outbox, only notices about a cleaning can be read.
     match /outbox/{entryId} {
-      allow get: if entryId.matches('[^_]+_day_(before|of)') && isPartyTo(stored('cleanings', entryId.split('_')[0]));
+      allow read: if isActive() && me() in resource.data.people && resource.data.subject.cleaning.id != null;
     }
 
     match /inbox/{rowId} {

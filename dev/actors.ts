@@ -5,11 +5,18 @@ import type { Role } from '@domain/account';
 import type { CallableInput, CallableName, CallableResult } from '@domain/callables';
 import { byStartTime, type Cleaning } from '@domain/cleaning';
 import type { RunPhotoKind } from '@domain/photo';
-import { type AccessInfo, type Accommodation, checklistLine, NEVER_SYNCED } from '@domain/place';
+import {
+  type AccessInfo,
+  type Accommodation,
+  accommodationSchema,
+  checklistLine,
+  NEVER_SYNCED,
+} from '@domain/place';
 import type { RunAction } from '@domain/run';
-import { changeSchedule } from '@server/schedule/changeSchedule';
-import { readAll, table } from '@server/data/collections';
 import type { Functions } from '@server/createFunctions';
+import { readAll, table } from '@server/data/collections';
+import { withDelivery } from '@server/notices/deliver';
+import { changeSchedule } from '@server/schedule/changeSchedule';
 import type { Services } from '@server/services';
 import { drawRoom } from './drawRoom';
 import { PASSWORD } from './logins';
@@ -52,7 +59,7 @@ export async function addPlace(
   { services }: Server,
   fields: Pick<Accommodation, 'hostId'> & Partial<Accommodation>,
 ): Promise<string> {
-  const place: Accommodation = {
+  const place = accommodationSchema.parse({
     id: randomUUID(),
     name: 'Hongdae Loft',
     region: 'seoul-mapo',
@@ -62,9 +69,9 @@ export async function addPlace(
     archived: false,
     ...NEVER_SYNCED,
     ...fields,
-  };
+  });
   await table(services.db, 'accommodations').doc(place.id).create(place);
-  await changeSchedule(services, place.id);
+  await withDelivery(services, (work) => changeSchedule(work, place.id));
   return place.id;
 }
 
@@ -100,7 +107,11 @@ export async function describePlace(
     ...details.access,
     changedAt: FieldValue.serverTimestamp(),
   });
-  batch.set(db.doc(`manuals/${accommodationId}`), { id: accommodationId, text: details.manual });
+  batch.set(db.doc(`manuals/${accommodationId}`), {
+    id: accommodationId,
+    text: details.manual,
+    changedAt: FieldValue.serverTimestamp(),
+  });
   await batch.commit();
 }
 

@@ -1,16 +1,6 @@
 import escape from 'escape-html';
 import type { Stay } from '@domain/feeds/stays';
-import {
-  addDays,
-  DAY,
-  dayOf,
-  HOUR,
-  type Instant,
-  instantOf,
-  MINUTE,
-  timeOf,
-  type TimeOfDay,
-} from '@domain/time';
+import { addDays, DAY, dayOf, HOUR, type Instant, MINUTE, nextTime, timeOf } from '@domain/time';
 import { readMany } from '@server/data/collections';
 import { urlOf } from './addresses';
 import { LOGINS, PASSWORD } from './logins';
@@ -25,11 +15,6 @@ const STYLE = `
   td:not(:last-child) { white-space: nowrap; }`;
 
 const stamp = (at: Instant): string => `${dayOf(at)} ${timeOf(at)}`;
-
-export function nextTime(now: Instant, time: TimeOfDay): Instant {
-  const today = instantOf(dayOf(now), time);
-  return today > now ? today : today + DAY;
-}
 
 const form = (action: string, content: string): string =>
   `<form method="post" action="/controls/${escape(action)}">${content}</form>`;
@@ -52,6 +37,7 @@ export async function renderPage({ services, calendars, pushes, switches }: Back
   const moves = {
     'Next 18:00': nextTime(now, '18:00'),
     'Next 08:00': nextTime(now, '08:00'),
+    'Next 13:30': nextTime(now, '13:30'),
     '+30 minutes': now + 30 * MINUTE,
     '+12 hours': now + 12 * HOUR,
     '+1 day': now + DAY,
@@ -66,7 +52,7 @@ export async function renderPage({ services, calendars, pushes, switches }: Back
 
   const pushRows = latest.map(
     ({ at, data, title, body }) =>
-      `<tr><td>${stamp(at)}<td>${escape(users.get(data.userId)?.value.displayName ?? '')}<td><b>${escape(title)}</b><br>${escape(body)}`,
+      `<tr><td>${stamp(at)}<td>${escape(users.get(data.userId)?.value.displayName ?? '')}<td><b>${escape(title)}</b> (${data.loudness})<br>${escape(body)}`,
   );
   const calendarSections = [...calendars].map(
     ([name, stays]) =>
@@ -82,6 +68,11 @@ export async function renderPage({ services, calendars, pushes, switches }: Back
       switches.storage ? 'Take photo storage down' : 'Bring photo storage back',
       'storage',
       !switches.storage,
+    ),
+    button(
+      switches.gateway ? 'Take the push gateway down' : 'Bring the push gateway back',
+      'gateway',
+      !switches.gateway,
     ),
   ];
 
@@ -100,7 +91,7 @@ export async function renderPage({ services, calendars, pushes, switches }: Back
         .join(''),
     )}
     <h2>Latest pushes</h2>
-    <p>A push also shows in the window where its person last signed in. <a href="/">Refresh</a><table>${pushRows.join('')}</table>
+    <p>A push also shows in each window where its person is signed in. <a href="/">Refresh</a><table>${pushRows.join('')}</table>
     <h2>Sample calendars</h2>
     ${form('sync', button('Sync all feeds now'))}${calendarSections.join('')}
     <h2>Faults</h2>

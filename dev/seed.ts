@@ -1,7 +1,17 @@
 import { randomUUID } from 'node:crypto';
 import { Timestamp } from 'firebase-admin/firestore';
 import { applicationId } from '@domain/postings';
-import { addDays, type Day, dayOf, daysBetween, HOUR, instantOf, MINUTE, type TimeOfDay } from '@domain/time';
+import {
+  addDays,
+  type Day,
+  dayOf,
+  daysBetween,
+  HOUR,
+  instantOf,
+  MINUTE,
+  nextTime,
+  type TimeOfDay,
+} from '@domain/time';
 import { readAll, table } from '@server/data/collections';
 import {
   addPerson,
@@ -19,7 +29,6 @@ import {
 import { drawRoom } from './drawRoom';
 import { advanceClock, runJob } from './jobs';
 import { LOGINS } from './logins';
-import { nextTime } from './page';
 import type { Backend } from './standIns';
 import { calendarUrl, newStay } from './standIns/calendars';
 import { setClockOffset } from './standIns/clock';
@@ -85,6 +94,7 @@ async function seedTalkAndPostings(
       fee: 35_000,
       description: 'A studio five minutes from Seongsu station. About three checkouts a week.',
       status: 'open',
+      applicantCount: 1,
     });
   const id = applicationId(postingId, backup.id);
   const message = 'I live nearby and am free on weekdays.';
@@ -174,7 +184,7 @@ export async function seed(backend: Backend): Promise<void> {
   ] as const) {
     const [cleaning] = await cleaningsAt(backend, accommodationId);
     if (!cleaning) throw new Error('The sample calendar made no cleaning.');
-    await advanceClock(backend.functions, moment(days, '11:10'));
+    await advanceClock(backend, moment(days, '11:10'));
     await startRun(backend, cleaning);
     if (accommodationId === loft)
       await takeSteps(backend, cleaning, {
@@ -183,11 +193,11 @@ export async function seed(backend: Backend): Promise<void> {
         name: 'Toilet paper',
         missingQty: 2,
       });
-    await advanceClock(backend.functions, moment(days, '12:45'));
+    await advanceClock(backend, moment(days, '12:45'));
     await finishRun(backend, cleaning);
     await acceptRequests();
   }
-  await advanceClock(backend.functions, Date.now());
+  await advanceClock(backend, Date.now());
   setClockOffset(0);
   await openOlderNotices(backend);
   backend.pushes.length = 0;

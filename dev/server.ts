@@ -20,7 +20,7 @@ const controls = (backend: Backend): Router =>
   Router()
     .use(urlencoded())
     .post('/clock', async ({ body }, _response, next) => {
-      await advanceClock(backend.functions, z.object({ to: z.coerce.number() }).parse(body).to);
+      await advanceClock(backend, z.object({ to: z.coerce.number() }).parse(body).to);
       next();
     })
     .post('/sync', async (_request, _response, next) => {
@@ -42,7 +42,10 @@ const controls = (backend: Backend): Router =>
     .post('/switches', ({ body }, _response, next) => {
       Object.assign(
         backend.switches,
-        z.object({ notifications: z.stringbool(), storage: z.stringbool() }).partial().parse(body),
+        z
+          .object({ notifications: z.stringbool(), storage: z.stringbool(), gateway: z.stringbool() })
+          .partial()
+          .parse(body),
       );
       next();
     })
@@ -59,6 +62,7 @@ export async function serveStandIns(backend: Backend): Promise<void> {
       if (stays) response.type('text/calendar').send(airbnbCalendar(stays));
       else response.sendStatus(404);
     })
+    .get('/gateway', (_request, response) => response.json(switches.gateway))
     .get('/pushes', (_request, response) => response.json(pushes))
     .post('/pushes', json(), ({ body }, response) => response.json(pushes.push(body)))
     .get('/phones/:token', ({ params }, response) => {

@@ -6,7 +6,7 @@ import type { Clock, MediaStore } from '@domain/ports';
 import { createFeedDownloader } from '@server/feeds/download';
 import type { Services } from '@server/services';
 import { HOST, PORTS, urlOf } from './addresses';
-import { type RecordedPush, recordingSender } from './standIns/pushRecorder';
+import { type Recorder, recordingSender } from './standIns/pushRecorder';
 
 const EMULATOR_ENV = {
   FIRESTORE_EMULATOR_HOST: `${HOST}:${PORTS.firestore}`,
@@ -20,7 +20,7 @@ export function devServices(
   projectId: string,
   clock: Clock,
   media: MediaStore,
-  record: (push: RecordedPush) => unknown,
+  recorder: Recorder,
 ): Services {
   Object.assign(process.env, EMULATOR_ENV);
   const app = initializeApp({ projectId }, randomUUID());
@@ -28,7 +28,7 @@ export function devServices(
     db: getFirestore(app),
     auth: getAuth(app),
     clock,
-    pushSender: (tokenOf) => recordingSender(clock, tokenOf, record),
+    push: recordingSender(clock, recorder),
     media,
     downloadFeed: createFeedDownloader({ trustedOrigin: urlOf('standIns') }),
     encryptionKey: Buffer.alloc(32, 'dev'),

@@ -7,20 +7,40 @@ import { instant, reference } from './stored';
 export const ROLES = ['host', 'manager'] as const;
 export type Role = (typeof ROLES)[number];
 
-export const NOTICE_SWITCHES = ['day_before', 'day_of', 'other'] as const;
+/** `other` is for starts and finishes. */
+export const NOTICE_SWITCHES = ['day_before', 'day_of', 'other', 'chat'] as const;
 export type NoticeSwitch = (typeof NOTICE_SWITCHES)[number];
 
 export const PUSH_PLATFORMS = ['ios', 'android'] as const;
+
+export const MAX_DEVICES = 5;
+
+const device = z.object({
+  token: z.string(),
+  platform: z.enum(PUSH_PLATFORMS),
+  language: z.enum(LANGUAGES),
+  registeredAt: instant,
+});
+export type Device = z.output<typeof device>;
 
 export const userSchema = z.object({
   id: reference,
   authId: reference,
   displayName: z.string(),
   language: z.enum(LANGUAGES),
-  notify: z.object({ day_before: z.boolean(), day_of: z.boolean(), other: z.boolean() }),
+  notify: z.object({
+    day_before: z.boolean(),
+    day_of: z.boolean(),
+    other: z.boolean(),
+    chat: z.boolean().default(true),
+  }),
+  /** The weekdays on which a manager is not asked, from 0 for Sunday. */
+  daysOff: z.array(z.int()).default([]),
   roles: z.array(z.enum(ROLES)),
+  /** By a digest of the token, which can be shown where the token cannot. */
+  devices: z.record(z.string(), device).default({}),
+  /** The token of the device that registered last. */
   pushToken: z.string().nullable(),
-  pushPlatform: z.enum(PUSH_PLATFORMS).nullable(),
   createdAt: instant,
   deletionRequestedAt: instant.nullable(),
 });

@@ -1,144 +1,122 @@
-import { byStartTime, type Cleaning, type Decline, isOpen } from './cleaning';
-import { type Slot, SLOTS } from './place';
-import { Refusal } from './refusal';
-import { cancelCleaning, NOBODY, type Schedule, upcoming } from './schedule';
-import { DAY, type Day, endOfDay, HOUR, type Instant, instantOf } from './time';
-import { REFUSAL_IN, transition } from './transitions';
+import {
+  askAsWell,
+  isDayOff,
+  nextCandidate,
+  recordDecline,
+  release,
+  request,
+  takeBack,
+  whyNobody,
+} from './asking';
+import { byStartTime, type Cleaning, closesAt, isConfirmed, isOpen, needsHost } from './cleaning';
+import { answerDeadline, EXPECTED_DAYS, lastCall, widensFrom } from './deadlines';
+import { cancelCleaning, restartWatch, reviveCleaning, type Schedule, upcoming } from './schedule';
+import { type Candidate, feeOf, holderOn, refreshTeam } from './team';
+import { DAY, endOfDay, type Instant, instantOf } from './time';
+import { NO_SECOND } from './transitions';
+import { secondAhead, stepsAhead, watch } from './watch';
 
-const ANSWER_TIME = 12 * HOUR;
+/** A past cleaning is asked about only on a day on which its host took it up again. */
+const isCurrent = ({ today, hostLeft, place }: Schedule, { date, watchedSince }: Cleaning): boolean =>
+  !hostLeft && !place.archived && (date >= today || watchedSince >= instantOf(today));
 
-export const answerDeadline = ({ status, requestedAt }: Cleaning): Instant =>
-  status === 'requested' && requestedAt !== null ? requestedAt + ANSWER_TIME : Infinity;
+const expectedFrom = ({ date }: Cleaning): Instant => instantOf(date) - EXPECTED_DAYS * DAY;
 
-/** An hour before the first reminder, so that the reminder has a manager to go to. */
-const lastCall = (cleaning: Cleaning): Instant => instantOf(cleaning.date, '17:00') - DAY;
-
-interface Candidate {
-  slot: Slot | null;
-  managerId: string;
-}
-
-function filledSlots({ place, managerNames }: Schedule): Candidate[] {
-  return SLOTS.flatMap((slot) => {
-    const managerId = place[`${slot}ManagerId`];
-    return managerId && managerNames.has(managerId) ? [{ slot, managerId }] : [];
-  });
-}
-
-const declinesOn = ({ cleanings }: Schedule, date: Day): Decline[] =>
-  cleanings.flatMap((cleaning) => cleaning.declines).filter((decline) => decline.date === date);
-
-function firstCandidate(schedule: Schedule, cleaning: Cleaning): Candidate | undefined {
-  const declined = declinesOn(schedule, cleaning.date).map((decline) => decline.managerId);
-  return filledSlots(schedule).find(
-    ({ managerId }) => managerId === cleaning.managerId || !declined.includes(managerId),
-  );
-}
-
-function request(schedule: Schedule, cleaning: Cleaning, { slot, managerId }: Candidate): void {
-  const managerName = schedule.managerNames.get(managerId);
-  if (managerName === undefined) throw new Refusal('manager_unavailable');
-  transition(cleaning, 'request', {
-    managerId,
-    managerName,
-    requestedTo: slot,
-    requestedAt: schedule.now,
-    hadTurn: true,
-  });
-}
-
-function recordDecline(cleaning: Cleaning, how: Decline['how']): void {
-  if (cleaning.managerId) cleaning.declines.push({ managerId: cleaning.managerId, date: cleaning.date, how });
-  transition(cleaning, 'release', NOBODY);
-}
-
-/** Refuses a manager who acts on a cleaning that is no longer what their phone showed. */
-export function assertStillTheirs(cleaning: Cleaning, managerId: string, date: Day): void {
-  if (cleaning.managerId !== managerId) {
-    const timedOut = cleaning.declines.some(
-      (decline) => decline.managerId === managerId && decline.date === date && decline.how === 'timed_out',
-    );
-    throw new Refusal(timedOut ? 'request_expired' : 'reassigned');
+function followClosing(schedule: Schedule): void {
+  const closedBecause = schedule.hostLeft ? 'host_left' : schedule.place.archived && 'archived';
+  if (closedBecause) schedule.place.syncDigest = null;
+  if (closedBecause) return upcoming(schedule).forEach((cleaning) => cancelCleaning(cleaning, closedBecause));
+  // Sync brings back a restored place's other cleanings.
+  for (const cleaning of schedule.cleanings) {
+    if (
+      cleaning.cancelReason === 'archived' &&
+      cleaning.source === 'manual' &&
+      cleaning.date >= schedule.today
+    )
+      reviveCleaning(schedule, cleaning);
   }
-  if (cleaning.status === 'cancelled') throw new Refusal('cancelled');
-  if (cleaning.date !== date) throw new Refusal('moved');
 }
 
-export function answerRequest({ now }: Schedule, cleaning: Cleaning, answer: 'accept' | 'decline'): void {
-  if (cleaning.status === 'accepted') {
-    if (answer === 'accept') return;
-    throw new Refusal('already_accepted');
-  }
-  if (cleaning.status !== 'requested') throw new Refusal(REFUSAL_IN[cleaning.status]);
-  if (now >= answerDeadline(cleaning)) throw new Refusal('request_expired');
-  if (answer === 'accept') transition(cleaning, 'accept');
-  else recordDecline(cleaning, 'declined');
+function refreshCopies({ place, hostName, hostLeft, managers, today }: Schedule, cleaning: Cleaning): void {
+  Object.assign(cleaning, {
+    placeName: place.name,
+    region: place.region,
+    hostName: hostLeft ? null : hostName,
+  });
+  if (cleaning.managerId) cleaning.managerName = managers.get(cleaning.managerId)?.name ?? null;
+  if (cleaning.source === 'booking' && !cleaning.ownWindow && cleaning.date > today)
+    Object.assign(cleaning, { windowStart: place.windowStart, windowEnd: place.windowEnd });
 }
 
-/** The host's own pick. Whoever is taken off is not asked again automatically for that date. */
-export function reassign(schedule: Schedule, cleaning: Cleaning, managerId: string): void {
-  if (cleaning.managerId && cleaning.managerId !== managerId) recordDecline(cleaning, 'declined');
-  request(schedule, cleaning, { slot: null, managerId });
-}
+/** Ends the requests to managers who have left, have not answered in time, or are no longer the ones to ask. */
+function withdrawStaleRequests(schedule: Schedule, cleaning: Cleaning): void {
+  const { managerId, secondId, date } = cleaning;
+  const onDuty = (id: string): Candidate | undefined =>
+    isDayOff(schedule, id, date) ? undefined : holderOn(schedule, date, id);
+  if (secondId && !onDuty(secondId)) Object.assign(cleaning, NO_SECOND);
+  if (!managerId) return;
 
-function refreshCopies({ place, hostName, managerNames }: Schedule, cleaning: Cleaning): void {
-  Object.assign(cleaning, { placeName: place.name, region: place.region, hostName });
-  if (cleaning.managerId) cleaning.managerName = managerNames.get(cleaning.managerId) ?? null;
-  if (cleaning.requestedAt === null) cleaning.fee = place.feeAmount;
-}
-
-/** Takes the cleaning from a manager who has left, has not answered in time or no longer holds the slot. */
-function withdrawStaleRequest(schedule: Schedule, cleaning: Cleaning): void {
-  if (!cleaning.managerId) return;
-  if (!schedule.managerNames.has(cleaning.managerId)) {
-    transition(cleaning, cleaning.status === 'in_progress' ? 'abandon' : 'release', NOBODY);
+  if (!schedule.managers.has(managerId)) {
+    release(schedule, cleaning);
   } else if (schedule.now >= answerDeadline(cleaning)) {
-    recordDecline(cleaning, 'timed_out');
+    recordDecline(schedule, cleaning, managerId, 'timed_out');
   } else if (cleaning.status === 'requested' && cleaning.requestedTo) {
-    const candidate = firstCandidate(schedule, cleaning);
-    if (candidate?.managerId === cleaning.managerId) cleaning.requestedTo = candidate.slot;
-    else transition(cleaning, 'release', NOBODY);
+    const holder = onDuty(managerId);
+    if (holder) cleaning.requestedTo = holder.slot;
+    else release(schedule, cleaning);
   }
 }
 
 function offer(schedule: Schedule, cleaning: Cleaning): void {
-  const candidate = cleaning.date >= schedule.today ? firstCandidate(schedule, cleaning) : undefined;
-  if (!candidate) cleaning.unassignedReason = declinesOn(schedule, cleaning.date).at(-1)?.how ?? 'no_manager';
-  else if (cleaning.hadTurn) request(schedule, cleaning, candidate);
-  else cleaning.unassignedReason = 'waiting';
+  const candidate = isCurrent(schedule, cleaning) ? nextCandidate(schedule, cleaning) : undefined;
+  if (candidate && cleaning.hadTurn) {
+    if (needsHost(cleaning)) restartWatch(schedule, cleaning);
+    return request(schedule, cleaning, candidate);
+  }
+  cleaning.unassignedReason = candidate ? 'waiting' : whyNobody(schedule, cleaning);
+  cleaning.expectedId = candidate && schedule.now >= expectedFrom(cleaning) ? candidate.managerId : null;
+  cleaning.fee = feeOf(schedule, candidate?.managerId ?? null);
 }
 
 /** Brings a schedule to where the rules want it now. It looks only at state, so running it twice changes nothing. */
 export function assign(schedule: Schedule): void {
-  const closedBecause = schedule.hostName === null ? 'host_left' : schedule.place.archived && 'archived';
-  if (closedBecause) {
-    upcoming(schedule).forEach((cleaning) => cancelCleaning(cleaning, closedBecause));
-    // Once restored, the place needs its cleanings back even from an unchanged feed.
-    schedule.place.syncDigest = null;
-  }
+  const { now, today, place } = schedule;
+  for (const managerId of refreshTeam(schedule))
+    takeBack(schedule, managerId, place.keptIds.includes(managerId));
+  followClosing(schedule);
 
   let earlierOneIsHeld = false;
   for (const cleaning of schedule.cleanings.filter(isOpen).sort(byStartTime)) {
-    const isCurrent = cleaning.date >= schedule.today;
+    const isAhead = cleaning.date >= today;
     refreshCopies(schedule, cleaning);
-    withdrawStaleRequest(schedule, cleaning);
-    if (isCurrent && (!earlierOneIsHeld || schedule.now >= lastCall(cleaning))) cleaning.hadTurn = true;
+    withdrawStaleRequests(schedule, cleaning);
+    if (isAhead && (!earlierOneIsHeld || now >= lastCall(cleaning))) cleaning.hadTurn = true;
     if (cleaning.status === 'unassigned') offer(schedule, cleaning);
+
+    const second = isCurrent(schedule, cleaning) && secondAhead(schedule, cleaning);
+    if (second && second.at <= now) askAsWell(schedule, cleaning, second.managerId);
+    watch(schedule, cleaning);
+
     // One that everyone refused lets the next go ahead. With no manager set, one alert at a time is enough.
-    if (isCurrent && (cleaning.managerId || cleaning.unassignedReason === 'no_manager'))
+    if (isAhead && (cleaning.managerId || cleaning.unassignedReason === 'no_manager'))
       earlierOneIsHeld = true;
   }
 }
 
 /** The next moment at which the passing of time alone can change the schedule. */
-export function nextCheckAt({ cleanings, now }: Schedule): Instant | null {
-  const moments = cleanings
+export function nextCheckAt(schedule: Schedule): Instant | null {
+  const moments = schedule.cleanings
     .filter(isOpen)
     .flatMap((cleaning) => [
+      ...(cleaning.hadTurn ? [] : [expectedFrom(cleaning), lastCall(cleaning)]),
+      ...(isConfirmed(cleaning) ? [] : [widensFrom(cleaning)]),
       answerDeadline(cleaning),
+      secondAhead(schedule, cleaning)?.at ?? Infinity,
+      ...stepsAhead(schedule, cleaning).map(([, at]) => at),
+      closesAt(cleaning),
       endOfDay(cleaning.date),
-      cleaning.hadTurn ? Infinity : lastCall(cleaning),
     ]);
-  const next = Math.min(...moments.filter((moment) => moment > now));
+  const handovers = schedule.terms.handovers.map(({ from }) => instantOf(from));
+  const next = Math.min(...[...moments, ...handovers].filter((moment) => moment > schedule.now));
   return Number.isFinite(next) ? next : null;
 }

@@ -2,8 +2,9 @@ import { z } from 'zod';
 import { PUSH_PLATFORMS, roleForm, settlementForm } from './account';
 import { cleaningForm } from './cleaning';
 import type { SyncError } from './feeds/syncError';
-import { day, id } from './fields';
+import { day, id, MAX_FEE } from './fields';
 import { LANGUAGES } from './language';
+import type { DeviceResult } from './notices/attempts';
 import { MAX_LINKS_PER_CALL, photoTarget } from './photo';
 import { SLOTS } from './place';
 import { MAX_STEPS_PER_CALL, type Run, runStep } from './run';
@@ -18,23 +19,46 @@ export const CALLABLE_INPUTS = {
   addRole: roleForm.safeExtend({ language }),
   registerPushToken: z.object({ token, platform: z.enum(PUSH_PLATFORMS), language }),
   releasePushToken: z.object({ token }),
+  forgetDevice: z.object({ userId: id, token }),
+  sendTestPush: z.object({ token }),
+  /** `ago` is how long before this call the cleaning was on screen, since a phone's clock may be wrong. */
+  markSeen: z.object({ cleaningId: id, revision: z.int().nonnegative(), ago: z.int().nonnegative() }),
+  readInbox: z.object({}),
+  stopWorkingWith: z.object({ hostId: id, stopped: z.boolean() }),
   saveSettlementAccount: settlementForm,
   requestDeletion: z.object({ confirmed: z.literal(true) }),
   syncNow: z.object({ accommodationId: id }),
   unlinkFeed: z.object({ accommodationId: id }),
   addCleaning: cleaningForm,
+  editCleaning: z
+    .object(cleaningForm.shape)
+    .omit({ id: true, accommodationId: true })
+    .partial()
+    .extend({ cleaningId: id }),
+  askBackup: z.object({ cleaningId: id }),
+  markDone: z.object({ cleaningId: id, managerId: id.nullable() }),
   reassignCleaning: z.object({ cleaningId: id, managerId: id }),
   cancelCleaning: z.object({ cleaningId: id }),
   answerRequest: z.object({ cleaningId: id, date: day, answer: z.enum(['accept', 'decline']) }),
+  sayOnMyWay: z.object({ cleaningId: id, date: day }),
   recordRun: z.object({ cleaningId: id, date: day, steps: z.array(runStep).min(1).max(MAX_STEPS_PER_CALL) }),
   uploadPhoto: z.object({ photoId: id, target: photoTarget, base64: z.string() }),
   photoLinks: z.object({ photoIds: z.array(id).min(1).max(MAX_LINKS_PER_CALL) }),
-  chooseApplicant: z.object({ postingId: id, managerId: id, accommodationId: id, slot: z.enum(SLOTS) }),
+  chooseApplicant: z.object({
+    postingId: id,
+    managerId: id,
+    accommodationId: id,
+    slot: z.enum(SLOTS),
+    fee: z.int().min(0).max(MAX_FEE).optional(),
+    keep: z.boolean().optional(),
+  }),
+  endTerm: z.object({ accommodationId: id, managerId: id, term: z.enum(['fee', 'handover']) }),
 };
 
 interface Results {
   syncNow: { error: SyncError | null };
   recordRun: Run;
+  sendTestPush: DeviceResult;
   /** Links by photo id, without the photos that the caller may not see. */
   photoLinks: Record<string, string>;
 }

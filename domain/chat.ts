@@ -35,17 +35,14 @@ export const messageSchema = z.object({
 });
 export type Message = z.output<typeof messageSchema>;
 
-export function placeThread({ place, managerNames }: Schedule): ThreadHead {
-  const managerIds = present([place.dedicatedManagerId, place.backupManagerId]).filter((id) =>
-    managerNames.has(id),
-  );
+export function placeThread({ place, teamIds }: Schedule): ThreadHead {
   return {
     id: place.id,
     accommodationId: place.id,
     cleaningId: null,
     placeName: place.name,
     date: null,
-    memberIds: unique([place.hostId, ...managerIds]),
+    memberIds: unique([place.hostId, ...teamIds]),
   };
 }
 

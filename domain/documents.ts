@@ -4,7 +4,7 @@ import { messageSchema, type Thread } from './chat';
 import { cleaningSchema } from './cleaning';
 import { outsideCleaningSchema } from './earnings';
 import { bookingSchema } from './feeds/stays';
-import type { InboxRow, OutboxEntry } from './notices/outbox';
+import { inboxRowSchema, outboxEntrySchema } from './notices/outbox';
 import {
   accessInfoSchema,
   accommodationSchema,
@@ -14,6 +14,8 @@ import {
   supplyItemSchema,
 } from './place';
 import { applicationSchema, postingSchema } from './postings';
+import { questionSchema } from './question';
+import { relationSchema } from './relation';
 import { releaseSchema } from './release';
 import { runSchema } from './run';
 
@@ -32,8 +34,10 @@ export const DOCUMENTS = {
   bookings: bookingSchema,
   cleanings: cleaningSchema,
   runs: runSchema,
-  outbox: z.custom<OutboxEntry>(),
-  inbox: z.custom<InboxRow>(),
+  outbox: outboxEntrySchema,
+  inbox: inboxRowSchema,
+  questions: questionSchema,
+  relations: relationSchema,
   threads: z.custom<Thread>(),
   messages: messageSchema,
   outsideCleanings: outsideCleaningSchema,

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-const MAX_FEE = 1_000_000;
+export const MAX_FEE = 1_000_000;
 
 /** Why an input was rejected. Schemas carry these as their messages and the app translates them. */
 export const FIELD_ERRORS = [
@@ -37,6 +37,12 @@ export const requiredText = (max: number): z.ZodString => optionalText(max).min(
 export const day = z.iso.date(because('date'));
 
 export const timeOfDay = z.iso.time({ precision: -1, ...because('time') });
+
+/** Arguments for the `refine` of a form that holds a window. */
+export const WINDOW_IN_ORDER: [(form: { windowStart: string; windowEnd: string }) => boolean, object] = [
+  ({ windowStart, windowEnd }) => windowStart < windowEnd,
+  { path: ['windowEnd'], ...because('window_order') },
+];
 
 /** Full-width digits, as some keyboards type them, become plain ones. */
 export const typed = z.string().normalize('NFKC').trim();

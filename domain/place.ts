@@ -1,11 +1,13 @@
 import { z } from 'zod';
 import { SYNC_ERRORS } from './feeds/syncError';
-import { because, feeText, id, optionalText, quantityText, requiredText } from './fields';
+import { because, feeText, id, optionalText, quantityText, requiredText, timeOfDay } from './fields';
 import { region } from './regions';
-import { instant, reference } from './stored';
+import { instant, orNull, reference } from './stored';
 
 export const MAX_CHECKLIST_ITEMS = 200;
 export const MAX_SUPPLIES = 100;
+
+export const DEFAULT_WINDOW = { windowStart: '11:00', windowEnd: '15:00' } as const;
 
 export const SLOTS = ['dedicated', 'backup'] as const;
 export type Slot = (typeof SLOTS)[number];
@@ -53,6 +55,12 @@ const hostFields = z.object({
   dedicatedManagerId: reference.nullable(),
   backupManagerId: reference.nullable(),
   archived: z.boolean(),
+  windowStart: timeOfDay.default(DEFAULT_WINDOW.windowStart),
+  windowEnd: timeOfDay.default(DEFAULT_WINDOW.windowEnd),
+  /** Those whom the last change of managers took out of a slot, and left with the cleanings that they had accepted. */
+  keptIds: z.array(reference).default([]),
+  /** Shared by the places of one save, so that their notices go together. It starts with the first one's id. */
+  saveId: orNull(z.string()),
 });
 export const HOST_FIELDS = hostFields.keyof().options;
 

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { because, day, feeText, id, optionalText, requiredText } from './fields';
 import { region } from './regions';
 import { instant, reference } from './stored';
+import type { Day } from './time';
 
 export const postingForm = z
   .object({ id, region, startDate: day, endDate: day, fee: feeText, description: requiredText(2000) })
@@ -17,9 +18,14 @@ export const postingSchema = z.object({
   fee: z.int(),
   description: z.string(),
   status: z.enum(['open', 'filled', 'closed']),
+  applicantCount: z.int().default(0),
   createdAt: instant,
 });
 export type Posting = z.output<typeof postingSchema>;
+
+/** One whose dates have passed is over, whatever its status. */
+export const isOpenPosting = ({ status, endDate }: Posting, today: Day): boolean =>
+  status === 'open' && endDate >= today;
 
 export const applicationForm = z.object({ message: optionalText(500) });
 

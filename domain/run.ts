@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import type { Cleaning } from './cleaning';
 import { because, id, MAX_QUANTITY, optionalText } from './fields';
 import { RUN_PHOTO_KINDS, type RunPhotoKind } from './photo';
 import {
@@ -82,6 +83,15 @@ export const photosOf = (run: Run, kind: RunPhotoKind): RunPhoto[] =>
 
 export const unanswered = (run: Run): ChecklistLine[] =>
   run.checklist.filter((line) => !Object.hasOwn(run.answers, line.id));
+
+/** What in a run its host should look into. */
+export function findingsOf(run: Run): Cleaning['findings'] {
+  const missing = Object.values(run.shortages).map(({ name }) => name);
+  const notDone = run.checklist
+    .filter((line) => run.answers[line.id]?.done === false)
+    .map(({ label }) => label);
+  return missing.length + notDone.length > 0 ? { missing, notDone } : null;
+}
 
 /** Why the run cannot take this action now. The phone asks before it queues, and the server before it saves. */
 export function obstacle(run: Run, next: RunAction): RefusalReason | null {

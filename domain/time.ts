@@ -21,11 +21,12 @@ export const DAY = 24 * HOUR;
 
 // Seoul has no daylight saving, and dayjs's timezone plugin is unreliable on Hermes.
 const SEOUL_OFFSET = 9 * HOUR;
-const DAY_FORMAT = 'YYYY-MM-DD';
 
-export const dayOf = (at: Instant): Day => dayjs.utc(at + SEOUL_OFFSET).format(DAY_FORMAT);
+const seoulStamp = (at: Instant): string => new Date(at + SEOUL_OFFSET).toISOString();
 
-export const timeOf = (at: Instant): TimeOfDay => dayjs.utc(at + SEOUL_OFFSET).format('HH:mm');
+export const dayOf = (at: Instant): Day => seoulStamp(at).slice(0, 10);
+
+export const timeOf = (at: Instant): TimeOfDay => seoulStamp(at).slice(11, 16);
 
 export const instantOf = (day: Day, time: TimeOfDay = '00:00'): Instant =>
   Date.parse(`${day}T${time}:00Z`) - SEOUL_OFFSET;
@@ -35,6 +36,15 @@ export const endOfDay = (day: Day): Instant => instantOf(day) + DAY;
 export const addDays = (day: Day, days: number): Day => dayOf(instantOf(day) + days * DAY);
 
 export const daysBetween = (from: Day, to: Day): number => (instantOf(to) - instantOf(from)) / DAY;
+
+/** From 0 for Sunday. */
+export const weekdayOf = (day: Day): number => dayjs.utc(day).day();
+
+/** The next moment after `now` at which a Seoul clock reads `time`. */
+export function nextTime(now: Instant, time: TimeOfDay): Instant {
+  const today = instantOf(dayOf(now), time);
+  return today > now ? today : today + DAY;
+}
 
 export const monthOf = (day: Day): Month => day.slice(0, 7);
 

@@ -1,18 +1,29 @@
 import type { Cleaning, Status } from './cleaning';
 import { Refusal, type RefusalReason } from './refusal';
 
-export type CleaningEvent =
-  'request' | 'release' | 'accept' | 'start' | 'finish' | 'cancel' | 'revive' | 'abandon';
+type CleaningEvent = 'request' | 'release' | 'accept' | 'start' | 'finish' | 'close' | 'cancel' | 'revive';
+
+const WHILE_OPEN = {
+  request: 'requested',
+  release: 'unassigned',
+  close: 'done',
+  cancel: 'cancelled',
+} as const;
 
 const TRANSITIONS: Record<Status, Partial<Record<CleaningEvent, Status>>> = {
-  unassigned: { request: 'requested', cancel: 'cancelled' },
-  requested: { request: 'requested', release: 'unassigned', accept: 'accepted', cancel: 'cancelled' },
-  accepted: { request: 'requested', release: 'unassigned', start: 'in_progress', cancel: 'cancelled' },
-  // A run is abandoned only when its manager deletes their account.
-  in_progress: { finish: 'done', abandon: 'unassigned' },
+  unassigned: WHILE_OPEN,
+  requested: { ...WHILE_OPEN, accept: 'accepted' },
+  accepted: { ...WHILE_OPEN, start: 'in_progress' },
+  in_progress: { ...WHILE_OPEN, finish: 'done' },
   done: {},
-  cancelled: { revive: 'unassigned' },
+  cancelled: { revive: 'unassigned', close: 'done' },
 };
+
+export const NOBODY = { managerId: null, managerName: null, requestedTo: null } as const;
+
+export const NO_SECOND = { secondId: null, secondName: null, secondFee: null, secondAskedAt: null } as const;
+
+const UNCONFIRMED = { acceptedAt: null, onMyWayAt: null, startedAt: null } as const;
 
 export const REFUSAL_IN: Record<Status, RefusalReason> = {
   unassigned: 'not_accepted',
@@ -23,10 +34,12 @@ export const REFUSAL_IN: Record<Status, RefusalReason> = {
   cancelled: 'cancelled',
 };
 
-/** The only way a cleaning changes status. */
+/** The only way a cleaning changes status. It ends the request to anyone who was asked as well. */
 export function transition(cleaning: Cleaning, event: CleaningEvent, changes: Partial<Cleaning> = {}): void {
   const status = TRANSITIONS[cleaning.status][event];
   if (!status) throw new Refusal(REFUSAL_IN[cleaning.status]);
   const unassignedReason = status === 'unassigned' ? 'waiting' : null;
-  Object.assign(cleaning, { unassignedReason, cancelReason: null, ...changes, status });
+  const isAsking = status === 'unassigned' || status === 'requested';
+  const cleared = { ...NO_SECOND, expectedId: null, unreached: false, trouble: null, cancelReason: null };
+  Object.assign(cleaning, cleared, isAsking && UNCONFIRMED, { unassignedReason, ...changes, status });
 }

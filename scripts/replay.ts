@@ -3,7 +3,7 @@ import { byStartTime, type Cleaning } from '@domain/cleaning';
 import type { Booking } from '@domain/feeds/stays';
 import { applyCalendar, syncFailed, syncSucceeded } from '@domain/feeds/sync';
 import { SyncFailure } from '@domain/feeds/syncError';
-import { type Accommodation, NEVER_SYNCED } from '@domain/place';
+import { accommodationSchema, NEVER_SYNCED } from '@domain/place';
 import { LOOKBACK_DAYS, type Schedule } from '@domain/schedule';
 import { addDays, dayOf, type Instant } from '@domain/time';
 import { parseFeed } from '@server/feeds/parse';
@@ -15,7 +15,7 @@ export interface Sync {
 
 /** Runs one accommodation's syncs through the production parser and rules, with memory in place of Firestore. */
 export function replay(syncs: Sync[]): { cleanings: Cleaning[]; failedSyncs: number } {
-  const place: Accommodation = {
+  const place = accommodationSchema.parse({
     id: 'place',
     hostId: 'host',
     name: 'Place',
@@ -25,7 +25,7 @@ export function replay(syncs: Sync[]): { cleanings: Cleaning[]; failedSyncs: num
     backupManagerId: null,
     archived: false,
     ...NEVER_SYNCED,
-  };
+  });
   const cleanings = new Set<Cleaning>();
   const bookings = new Map<string, Booking>();
   let lastId = 0;
@@ -42,7 +42,10 @@ export function replay(syncs: Sync[]): { cleanings: Cleaning[]; failedSyncs: num
       place,
       cleanings: [...cleanings].filter(({ date }) => date >= from),
       hostName: 'Host',
-      managerNames: new Map(),
+      hostLeft: false,
+      managers: new Map(),
+      teamIds: [],
+      terms: { fees: {}, handovers: [] },
       doubts: new Map(),
       now: at,
       today,

@@ -4,6 +4,7 @@ import { create } from 'zustand';
 import type { Clock } from '@domain/ports';
 import { SECOND } from '@domain/time';
 import type { DevicePush } from '@/config/services';
+import { isWorthShowing } from '@/features/push/audience';
 import type { RecordedPush } from '../standIns/pushRecorder';
 import { addressOf } from './origin';
 
@@ -42,8 +43,12 @@ export async function followStandIns(): Promise<void> {
       await fetch(`${addressOf('standIns')}/phones/${await token}`)
     ).json()) as PhoneReport;
     const { ready, latestPush, shown } = usePhone.getState();
-    const isNew = ready && report.latestPush?.data.inboxId !== latestPush?.data.inboxId;
-    usePhone.setState({ ...report, ready: true, shown: isNew ? report.latestPush : shown });
+    const isNew = ready && JSON.stringify(report.latestPush) !== JSON.stringify(latestPush);
+    usePhone.setState({
+      ...report,
+      ready: true,
+      shown: isNew && isWorthShowing(report.latestPush?.data) ? report.latestPush : shown,
+    });
   } catch {
     usePhone.setState({ ready: true });
   }
@@ -59,6 +64,7 @@ const hasPermission = async (): Promise<boolean> => usePhone.getState().notifica
 export const fakePush: DevicePush = {
   hasPermission,
   ensurePermission: hasPermission,
+  hasChannelOff: async () => false,
   register: async () => ({ token: await token, platform: 'android' }),
   onTokenChange: () => () => undefined,
   onTap(listener) {

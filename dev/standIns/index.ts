@@ -12,19 +12,23 @@ export interface Backend extends Server {
   pushes: RecordedPush[];
   media: MemoryStore;
   calendars: Map<string, Stay[]>;
-  switches: { notifications: boolean; storage: boolean };
+  switches: { notifications: boolean; storage: boolean; gateway: boolean };
 }
 
 export function createBackend(projectId: string, clock: Clock): Backend {
   const pushes: RecordedPush[] = [];
   const media = createMemoryStore(urlOf('standIns'));
-  const services = devServices(projectId, clock, media, (push) => pushes.push(push));
+  const switches = { notifications: true, storage: true, gateway: true };
+  const services = devServices(projectId, clock, media, {
+    isUp: () => switches.gateway,
+    record: (push) => pushes.push(push),
+  });
   return {
     services,
     functions: createFunctions(() => services),
     pushes,
     media,
     calendars: new Map(),
-    switches: { notifications: true, storage: true },
+    switches,
   };
 }

@@ -21,10 +21,12 @@ const media: MediaStore = {
 
 /** Services for a process other than the one that holds the stand-ins, such as an emulator worker. */
 export const remoteServices = (): Services =>
-  devServices(PROJECT_ID, devClock, media, (push) =>
-    ask('/pushes', {
-      method: 'POST',
-      body: JSON.stringify(push),
-      headers: { 'Content-Type': 'application/json' },
-    }),
-  );
+  devServices(PROJECT_ID, devClock, media, {
+    isUp: async () => (await ask('/gateway')) === 'true',
+    record: (push) =>
+      ask('/pushes', {
+        method: 'POST',
+        body: JSON.stringify(push),
+        headers: { 'Content-Type': 'application/json' },
+      }),
+  });

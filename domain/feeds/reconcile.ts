@@ -74,9 +74,9 @@ function followCheckouts(
   );
   for (const [cleaning, booking] of leaving) {
     const checkOut = stayOf.get(booking)?.checkOut;
-    if (!checkOut && booking.checkIn <= today) doubts.set(cleaning.id, 'guest_arrived');
+    if (!checkOut && booking.checkIn <= today) doubts.set(cleaning.date, 'guest_arrived');
     if (checkOut && checkOut > booking.checkOut && calendar.joinsStays)
-      doubts.set(cleaning.id, 'joined_stays');
+      doubts.set(cleaning.date, 'joined_stays');
     if (checkOut && !taken.has(checkOut)) {
       taken.add(checkOut);
       moveCleaning(schedule, cleaning, checkOut);

@@ -1,109 +1,75 @@
-import type { NoticeSwitch, Role } from '../account';
-import type { Cleaning } from '../cleaning';
+import { z } from 'zod';
+import { ROLES } from '../account';
 import { present, unique } from '../lists';
-import type { SyncDoubt } from '../schedule';
-import { type Day, type Instant, MINUTE } from '../time';
+import { instant, orNull, reference } from '../stored';
+import type { Instant } from '../time';
+import { NOTICE_KINDS, SKIP_REASONS } from './kinds';
+import { cleaningIn, peopleIn, type Subject, subjectSchema } from './subject';
 
-export const REMINDER_KINDS = ['day_before', 'day_of'] as const;
-export type ReminderKind = (typeof REMINDER_KINDS)[number];
+export const NOTICE_LIFETIME_DAYS = 90;
 
-export type NoticeKind =
-  | ReminderKind
-  | 'request'
-  | 'short_notice'
-  | 'unassigned'
-  | 'moved'
-  | 'cancelled'
-  | 'taken_off'
-  | 'started'
-  | 'finished'
-  | 'chosen';
+/**
+ * Firestore takes 500 writes a second to an index whose values come in order, as times do. So a notice's
+ * times are indexed only behind one of these, which one `in` filter can cover.
+ */
+export const SHARDS = Array.from({ length: 30 }, (_, shard) => shard);
 
-export const isReminder = (kind: NoticeKind): kind is ReminderKind =>
-  kind === 'day_before' || kind === 'day_of';
+export const shardOf = (id: string): number =>
+  [...id].reduce((sum, letter) => (sum * 31 + letter.charCodeAt(0)) % 7919, 0) % SHARDS.length;
 
-export const switchFor = (kind: NoticeKind): NoticeSwitch => (isReminder(kind) ? kind : 'other');
+const recipient = z.object({ userId: reference, role: z.enum(ROLES), kind: z.enum(NOTICE_KINDS) });
+export type Recipient = z.output<typeof recipient>;
 
-/** All that a notice may say about a cleaning. The note stays out, because hosts put door codes in it. */
-const FACTS = [
-  'id',
-  'accommodationId',
-  'date',
-  'windowStart',
-  'windowEnd',
-  'status',
-  'unassignedReason',
-  'managerId',
-  'managerName',
-  'requestedAt',
-] as const;
-export type CleaningFacts = Pick<Cleaning, (typeof FACTS)[number]>;
+/** The states in which no push has got to the person, and none will. */
+export const UNREACHED = ['failed', 'no_device', 'muted', 'capped'] as const;
 
-export interface Subject {
-  hostId: string | null;
-  placeName: string | null;
-  cleaning: CleaningFacts | null;
-  /** The date that the cleaning had before this change moved it. */
-  movedFrom: Day | null;
-  doubt: SyncDoubt | null;
-}
+const delivery = recipient.extend({
+  state: z.enum(['pending', 'waiting', 'retrying', 'sent', 'unconfirmed', 'skipped', ...UNREACHED]),
+  skipReason: z.enum(SKIP_REASONS).nullable(),
+  failures: z.int(),
+  /** How many attempts the gateway did not answer. */
+  unanswered: z.int().default(0),
+  /** The devices that have it, and so are left out of a retry. */
+  reached: z.array(z.string()).default([]),
+  /** Whether it has been sent, and what is due is its mention in the morning. */
+  encore: z.boolean().default(false),
+  /** When to try next, or null once nothing is left to do. */
+  dueAt: instant.nullable(),
+  changedAt: instant,
+  /** When the person saw the cleaning as this notice left it. */
+  openedAt: instant.nullable(),
+});
+export type Delivery = z.output<typeof delivery>;
 
-export interface Recipient {
-  userId: string;
-  role: Role;
-  kind: NoticeKind;
-}
+export const isUnreached = ({ state, openedAt }: Delivery): boolean =>
+  openedAt === null && UNREACHED.some((unreached) => unreached === state);
 
-export type SkipReason =
-  | 'cancelled'
-  | 'moved'
-  | 'started'
-  | 'done'
-  | 'off_cleaning'
-  | 'answered'
-  | 'expired'
-  | 'superseded'
-  | 'short_notice'
-  | 'asked_later';
-
-export interface Delivery extends Recipient {
-  state: 'pending' | 'retrying' | 'sent' | 'failed' | 'no_device' | 'muted' | 'skipped';
-  skipReason: SkipReason | null;
-  failures: number;
-  /** When to try next, or null once the state is final. */
-  dueAt: Instant | null;
-  changedAt: Instant;
-  openedAt: Instant | null;
-}
+const recorded = z.object({
+  id: reference,
+  subject: subjectSchema,
+  /** Everyone it names or goes to, so that a purge can find it. */
+  people: z.array(reference),
+  shard: z.int(),
+  createdAt: instant,
+});
 
 /** One event and its delivery to each person. A `Reminder` is the entry whose id is cleaning plus kind. */
-export interface OutboxEntry {
-  id: string;
-  subject: Subject;
-  deliveries: Record<string, Delivery>;
-  /** Everyone it names or goes to, so that a purge can find it. */
-  people: string[];
-  createdAt: Instant;
-  /** When the sweep should pick it up: the end of its lease, or its earliest due delivery. */
-  dueAt: Instant | null;
-  leaseId: string | null;
-}
-
-export interface InboxRow extends Recipient {
-  id: string;
-  entryId: string;
-  subject: Subject;
-  createdAt: Instant;
-  openedAt: Instant | null;
-}
-
-export const subjectOf = (cleaning: Cleaning): Subject => ({
-  hostId: cleaning.hostId,
-  placeName: cleaning.placeName,
-  cleaning: Object.fromEntries(FACTS.map((fact) => [fact, cleaning[fact]])) as CleaningFacts,
-  movedFrom: null,
-  doubt: null,
+export const outboxEntrySchema = recorded.extend({
+  deliveries: z.record(z.string(), delivery),
+  /** When the sweep should pick it up: once its author has had time to send it, and then at its earliest due delivery. */
+  dueAt: instant.nullable(),
 });
+export type OutboxEntry = z.output<typeof outboxEntrySchema>;
+
+export const inboxRowSchema = recorded.extend({
+  ...recipient.shape,
+  entryId: reference,
+  /** When it was read, or marked as read. */
+  openedAt: instant.nullable(),
+  /** What has happened since that makes it untrue. */
+  overtaken: orNull(z.enum(SKIP_REASONS)),
+});
+export type InboxRow = z.output<typeof inboxRowSchema>;
 
 /** An outbox entry with the inbox rows that must be saved in the same commit. */
 export interface Notice {
@@ -112,55 +78,45 @@ export interface Notice {
 }
 
 export const inboxIdOf = ({ id, subject }: OutboxEntry, userId: string): string =>
-  present([id, subject.cleaning?.date, userId]).join('_');
+  present([id, cleaningIn(subject)?.date, userId]).join('_');
+
+/** Chat keeps its own record, and a calendar's fault has a row already. */
+export const hasRow = ({ kind }: Recipient): boolean => kind !== 'message' && kind !== 'calendar_still_down';
 
 export function createNotice(id: string, subject: Subject, recipients: Recipient[], now: Instant): Notice {
-  const pending = {
+  const pending = (given: Recipient): Delivery => ({
+    ...given,
     state: 'pending',
     skipReason: null,
     failures: 0,
+    unanswered: 0,
+    reached: [],
+    encore: false,
     dueAt: now,
     changedAt: now,
     openedAt: null,
-  } as const;
-  const userIds = recipients.map((recipient) => recipient.userId);
+  });
+  const common = { subject, shard: shardOf(id), createdAt: now };
   const entry: OutboxEntry = {
+    ...common,
     id,
-    subject,
-    deliveries: Object.fromEntries(
-      recipients.map((recipient) => [recipient.userId, { ...recipient, ...pending }]),
-    ),
-    people: unique(present([...userIds, subject.hostId, subject.cleaning?.managerId])),
-    createdAt: now,
+    people: unique([...recipients.map(({ userId }) => userId), ...peopleIn(subject)]),
+    deliveries: Object.fromEntries(recipients.map((given) => [given.userId, pending(given)])),
     dueAt: now,
-    leaseId: null,
   };
-  const rows = recipients.map((recipient) => ({
-    ...recipient,
-    id: inboxIdOf(entry, recipient.userId),
+  const rows = recipients.filter(hasRow).map((given) => ({
+    ...common,
+    ...given,
+    id: inboxIdOf(entry, given.userId),
+    people: unique([given.userId, ...peopleIn(subject)]),
     entryId: id,
-    subject,
-    createdAt: now,
     openedAt: null,
+    overtaken: null,
   }));
   return { entry, rows };
 }
 
-/** The wait before each of the three retries. */
-const BACKOFF = [MINUTE, 2 * MINUTE, 4 * MINUTE];
-
-export type Outcome =
-  { state: 'sent' | 'no_device' | 'muted' | 'failed' } | { state: 'skipped'; skipReason: SkipReason };
-
-export function afterAttempt(delivery: Delivery, outcome: Outcome, now: Instant): Delivery {
-  const settled = { ...delivery, ...outcome, dueAt: null, changedAt: now };
-  if (outcome.state !== 'failed') return settled;
-  const wait = BACKOFF[delivery.failures];
-  const failed = { ...settled, failures: delivery.failures + 1 };
-  return wait === undefined ? failed : { ...failed, state: 'retrying', dueAt: now + wait };
-}
-
 export function earliestDue(deliveries: Record<string, Delivery>): Instant | null {
-  const times = present(Object.values(deliveries).map((delivery) => delivery.dueAt));
+  const times = present(Object.values(deliveries).map(({ dueAt }) => dueAt));
   return times.length > 0 ? Math.min(...times) : null;
 }

@@ -9,22 +9,34 @@ import {
 } from '@domain/callables';
 import { Refusal, type RefusalReason } from '@domain/refusal';
 import { requestDeletion } from './accounts/deletion';
+import { stopWorkingWith } from './accounts/relations';
 import { addRole } from './accounts/roles';
 import { saveSettlementAccount } from './accounts/settlement';
 import type { Caller, Handler } from './callable';
-import { addCleaning, answerRequest, cancelCleaning, reassignCleaning } from './cleanings/actions';
+import {
+  addCleaning,
+  answerRequest,
+  askBackup,
+  cancelCleaning,
+  editCleaning,
+  markDone,
+  reassignCleaning,
+  sayOnMyWay,
+} from './cleanings/actions';
 import { recordRun } from './cleanings/recordRun';
 import { read } from './data/collections';
 import { isMigrated } from './data/format';
 import { syncNow, unlinkFeed } from './feeds/actions';
 import { photoLinks } from './media/links';
 import { uploadPhoto } from './media/upload';
-import { chooseApplicant } from './postings/chooseApplicant';
-import { registerPushToken, releasePushToken } from './push/tokens';
+import { withDelivery } from './notices/deliver';
+import { forgetDevice, registerPushToken, releasePushToken, sendTestPush } from './notices/devices';
+import { markSeen, readInbox } from './notices/inbox';
+import { chooseApplicant, endTerm } from './postings/hiring';
 import type { Services } from './services';
 
 /** A `member` has any role. A `newcomer` is signed in, with or without one. */
-type Audience = Role | 'member' | 'newcomer';
+type Audience = Role | 'member' | 'newcomer' | 'anyone';
 
 const ACTIONS: { [Name in CallableName]: [Audience, Handler<Name>] } = {
   addRole: ['newcomer', addRole],
@@ -32,16 +44,26 @@ const ACTIONS: { [Name in CallableName]: [Audience, Handler<Name>] } = {
   saveSettlementAccount: ['manager', saveSettlementAccount],
   registerPushToken: ['member', registerPushToken],
   releasePushToken: ['member', releasePushToken],
+  forgetDevice: ['anyone', forgetDevice],
+  sendTestPush: ['member', sendTestPush],
+  markSeen: ['member', markSeen],
+  readInbox: ['member', readInbox],
+  stopWorkingWith: ['manager', stopWorkingWith],
   syncNow: ['host', syncNow],
   unlinkFeed: ['host', unlinkFeed],
   addCleaning: ['host', addCleaning],
   reassignCleaning: ['host', reassignCleaning],
   cancelCleaning: ['host', cancelCleaning],
+  editCleaning: ['host', editCleaning],
+  askBackup: ['host', askBackup],
+  markDone: ['host', markDone],
+  sayOnMyWay: ['manager', sayOnMyWay],
   answerRequest: ['manager', answerRequest],
   recordRun: ['manager', recordRun],
   uploadPhoto: ['member', uploadPhoto],
   photoLinks: ['member', photoLinks],
   chooseApplicant: ['host', chooseApplicant],
+  endTerm: ['host', endTerm],
 };
 
 const envelope = z.object({ name: z.object(CALLABLE_INPUTS).keyof(), input: z.unknown() });
@@ -62,15 +84,20 @@ function parsed<T>(schema: z.ZodType<T>, data: unknown): T {
 }
 
 async function admit({ db }: Services, userId: string | undefined, audience: Audience): Promise<Caller> {
-  if (!userId) throw new Refusal('signed_out');
-  const [user, migrated] = await Promise.all([read(db, 'users', userId), isMigrated(db)]);
+  if (!userId && audience !== 'anyone') throw new Refusal('signed_out');
+  const [user, migrated] = await Promise.all([
+    userId ? read(db, 'users', userId) : undefined,
+    isMigrated(db),
+  ]);
   if (!migrated) throw new Refusal('upgrading');
   if (user?.deletionRequestedAt) throw new Refusal('account_deleted');
   const roles = user?.roles ?? [];
   const fits =
-    audience === 'newcomer' || (audience === 'member' ? roles.length > 0 : roles.includes(audience));
+    audience === 'anyone' ||
+    audience === 'newcomer' ||
+    (audience === 'member' ? roles.length > 0 : roles.includes(audience));
   if (!fits) throw new Refusal('wrong_role');
-  return { id: userId, roles };
+  return { id: userId ?? '', roles };
 }
 
 async function perform<Name extends CallableName>(
@@ -81,7 +108,8 @@ async function perform<Name extends CallableName>(
 ): Promise<CallableResult<Name>> {
   const [audience, handler] = ACTIONS[name];
   const caller = await admit(services, userId, audience);
-  return handler(services, caller, parsed<unknown>(CALLABLE_INPUTS[name], input) as CallableInput<Name>);
+  const checked = parsed<unknown>(CALLABLE_INPUTS[name], input) as CallableInput<Name>;
+  return withDelivery(services, (work) => handler(work, caller, checked));
 }
 
 /** Checks the caller and the input, runs the named action, and passes a refusal's reason on to the app. */

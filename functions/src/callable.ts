@@ -1,11 +1,11 @@
 import type { User } from '@domain/account';
 import type { CallableInput, CallableName, CallableResult } from '@domain/callables';
-import type { Services } from './services';
+import type { Work } from './services';
 
 export type Caller = Pick<User, 'id' | 'roles'>;
 
 export type Handler<Name extends CallableName> = (
-  services: Services,
+  work: Work,
   caller: Caller,
   input: CallableInput<Name>,
 ) => Promise<CallableResult<Name>>;

@@ -11,10 +11,11 @@ import { changeOf } from './data/change';
 import { isMigrated } from './data/format';
 import { passOver } from './data/unreadable';
 import { syncFeeds } from './feeds/actions';
-import { noteOpened } from './reminders/opened';
-import { sendReminders, sweep } from './reminders/ticks';
+import { withDelivery } from './notices/deliver';
+import { sweep } from './notices/sweep';
+import { followPosting } from './postings/applications';
 import { assignDue, followPlace } from './schedule/triggers';
-import type { Services } from './services';
+import type { Services, Work } from './services';
 
 const COMMON = { region: FUNCTIONS_REGION, memory: '512MiB', maxInstances: 10 } as const;
 
@@ -28,14 +29,15 @@ export type Functions = Record<'act' | 'syncNow', Callable> &
 export function createFunctions(services: () => Services): Functions {
   /** Background work leaves data alone until it is migrated, and is not tried again for an unreadable document. */
   async function work<Given extends unknown[]>(
-    run: (given: Services, ...rest: Given) => Promise<void>,
+    run: (given: Work, ...rest: Given) => Promise<void>,
     ...rest: Given
   ): Promise<void> {
-    if (await isMigrated(services().db)) await run(services(), ...rest).catch(passOver);
+    if (await isMigrated(services().db))
+      await withDelivery(services(), (given) => run(given, ...rest)).catch(passOver);
     else logger.warn('The stored data is in another format. Run npm run migrate.');
   }
 
-  const job = (run: (given: Services) => Promise<void>, options: ScheduleOptions): ScheduleFunction =>
+  const job = (run: (given: Work) => Promise<void>, options: ScheduleOptions): ScheduleFunction =>
     onSchedule({ ...COMMON, timeZone: 'Asia/Seoul', timeoutSeconds: 540, ...options }, () => work(run));
 
   const trigger = { ...COMMON, retry: true };
@@ -46,8 +48,8 @@ export function createFunctions(services: () => Services): Functions {
 
     // A job that runs every few minutes needs no retry: its next run is one.
     syncFeeds: job(syncFeeds, { schedule: '*/30 * * * *', retryCount: 1, memory: '1GiB' }),
-    assign: job(assignDue, { schedule: '*/5 * * * *', retryCount: 0 }),
-    sendReminders: job(sendReminders, { schedule: '0 8,18 * * *', retryCount: 3 }),
+    assign: job(assignDue, { schedule: '* * * * *', retryCount: 0 }),
+    sendReminders: job(sweep, { schedule: '0 8,18 * * *', retryCount: 3 }),
     sweepOutbox: job(sweep, { schedule: '* * * * *', retryCount: 0 }),
     purgeAccounts: job(purgeAccounts, { schedule: '0 4 * * *', retryCount: 3 }),
 
@@ -57,8 +59,11 @@ export function createFunctions(services: () => Services): Functions {
     onUserChanged: onDocumentUpdated({ ...trigger, document: 'users/{id}' }, ({ data }) =>
       work(followUser, changeOf('users', data)),
     ),
-    onInboxOpened: onDocumentUpdated({ ...trigger, document: 'inbox/{id}' }, ({ params }) =>
-      work(noteOpened, params.id),
+    onPostingChanged: onDocumentUpdated({ ...trigger, document: 'jobPostings/{id}' }, ({ params }) =>
+      work(followPosting, params.id),
+    ),
+    onApplicationChanged: onDocumentWritten({ ...trigger, document: 'applications/{id}' }, ({ params }) =>
+      work(followPosting, params.id.replace(/_.*/, '')),
     ),
     onMessageSent: onDocumentCreated(
       { ...trigger, document: 'threads/{threadId}/messages/{id}' },

@@ -6,7 +6,7 @@ import { defineSecret, defineString } from 'firebase-functions/params';
 import { createFunctions } from './createFunctions';
 import { createFeedDownloader } from './feeds/download';
 import { createS3Store } from './media/s3Store';
-import { createGatewaySender } from './push/gateway';
+import { createGatewaySender } from './notices/gateway';
 import type { Services } from './services';
 import type { serverSettings } from './settings';
 
@@ -36,7 +36,7 @@ function createServices(): Services {
     db: getFirestore(app),
     auth: getAuth(app),
     clock: Date,
-    pushSender: (tokenOf) => createGatewaySender(gateway, tokenOf),
+    push: createGatewaySender(gateway),
     media: createS3Store({
       bucketUrl: bucketUrl.value(),
       region: mediaRegion.value(),

@@ -1,7 +1,7 @@
 import type { Role } from '@domain/account';
-import { byStartTime, type Cleaning, NEEDS_HOST, OPEN } from '@domain/cleaning';
+import { byStartTime, type Cleaning, OPEN, TROUBLES } from '@domain/cleaning';
 import type { Run } from '@domain/run';
-import type { Day, Month } from '@domain/time';
+import { addDays, type Day, type Month } from '@domain/time';
 import type { Source } from '@/store/live';
 import { serverAction } from './call';
 import { documentSource, type Filter, listSource, mapSource } from './firestore';
@@ -28,22 +28,42 @@ export const pastSource = (hostId: string, today: Day, max: number): Source<Clea
     max,
   });
 
-export type Concern = 'unassigned' | 'overdue';
+const CONCERNS = { urgent: TROUBLES, unassigned: ['unassigned'], overdue: ['overdue'] };
+export type Concern = keyof typeof CONCERNS;
 
-/** The cleanings that a host has to do something about. */
-export function concernSource(concern: Concern, hostId: string, today: Day, max: number): Source<Cleaning[]> {
-  const filters: Record<Concern, Filter[]> = {
-    unassigned: [
-      ['unassignedReason', 'in', NEEDS_HOST],
+/** The cleanings that a host has to do something about, the nearest first. */
+export const concernSource = (concern: Concern, hostId: string, max: number): Source<Cleaning[]> =>
+  listSource('cleanings', {
+    filters: [
+      ['hostId', '==', hostId],
+      ['trouble', 'in', CONCERNS[concern]],
+    ],
+    order: ['date', concern === 'overdue' ? 'desc' : 'asc'],
+    max,
+  });
+
+/** One of a host's cleanings today or tomorrow that nobody has accepted, if there is any. */
+export const unacceptedSource = (hostId: string, today: Day): Source<Cleaning[]> =>
+  soonestFirst(
+    'host',
+    hostId,
+    [
+      ['status', 'in', ['unassigned', 'requested']],
       ['date', '>=', today],
+      ['date', '<=', addDays(today, 1)],
     ],
-    overdue: [
-      ['status', 'in', OPEN],
-      ['date', '<', today],
-    ],
-  };
-  return soonestFirst('host', hostId, filters[concern], max);
-}
+    1,
+  );
+
+export const daySource = (role: Role, userId: string, date: Day): Source<Cleaning[]> =>
+  soonestFirst(role, userId, [
+    ['date', '>=', date],
+    ['date', '<=', date],
+  ]);
+
+/** The cleanings that a manager is asked for as well, or will be asked for. */
+export const offeredSource = (as: 'secondId' | 'expectedId', managerId: string): Source<Cleaning[]> =>
+  listSource('cleanings', { filters: [[as, '==', managerId]] });
 
 export const managerOpenSource = (managerId: string): Source<Cleaning[]> =>
   soonestFirst('manager', managerId, [['status', 'in', OPEN]]);
@@ -67,4 +87,8 @@ export const addCleaning = serverAction('addCleaning');
 export const reassignCleaning = serverAction('reassignCleaning');
 export const cancelCleaning = serverAction('cancelCleaning');
 export const answerRequest = serverAction('answerRequest');
+export const editCleaning = serverAction('editCleaning');
+export const askBackup = serverAction('askBackup');
+export const markDone = serverAction('markDone');
+export const sayOnMyWay = serverAction('sayOnMyWay');
 export const recordRun = serverAction('recordRun');

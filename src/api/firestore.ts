@@ -20,7 +20,7 @@ import type { z } from 'zod';
 import { collectionPath, type Documents, DOCUMENTS } from '@domain/documents';
 import { present } from '@domain/lists';
 import { SECOND } from '@domain/time';
-import { services } from '@/config/services';
+import { services, type Stop } from '@/config/services';
 import { onlineNow } from '@/store/connection';
 import type { Source } from '@/store/live';
 import { LocalProblem } from './problems';
@@ -116,3 +116,13 @@ export const watchReachable = (userId: string, report: (reachable: boolean) => v
     ({ metadata }) => report(!metadata.fromCache),
     () => report(true),
   );
+
+/** What a source holds on the server now. */
+export async function readOnce<T>(source: Source<T>): Promise<T> {
+  let stop: Stop | undefined;
+  try {
+    return await withinPatience(new Promise<T>((resolve, reject) => (stop = source.listen(resolve, reject))));
+  } finally {
+    stop?.();
+  }
+}

@@ -3,6 +3,7 @@ import { collectionPath, type Documents } from '@domain/documents';
 import {
   type AccessInfo,
   type Accommodation,
+  accommodationSchema,
   type Feed,
   type Manual,
   NEVER_SYNCED,
@@ -19,6 +20,19 @@ export const placesSource = (hostId: string): Source<Accommodation[]> =>
         Number(a.archived) - Number(b.archived) || a.name.localeCompare(b.name, undefined, { numeric: true }),
     ),
   );
+
+export const placeSource = (accommodationId: string): Source<Accommodation | null> =>
+  documentSource('accommodations', accommodationId);
+
+export const failingPlacesSource = (hostId: string, max: number): Source<Accommodation[]> =>
+  listSource('accommodations', {
+    filters: [
+      ['hostId', '==', hostId],
+      ['syncStatus', '==', 'failed'],
+      ['archived', '==', false],
+    ],
+    max,
+  });
 
 export const feedSource = (accommodationId: string): Source<Feed | null> =>
   documentSource('feeds', accommodationId);
@@ -47,7 +61,11 @@ export function savePlaces(rows: PlaceRow[], known: PlaceRow[]): Promise<void> {
       const target = ref('accommodations', row.id);
       const before: Record<string, unknown> | undefined = known.find(({ id }) => id === row.id);
       const edited = Object.entries(row).filter(([field, value]) => value !== before?.[field]);
-      if (!before) batch.set(target, { ...row, ...NEVER_SYNCED, hostId: currentUser().id, archived: false });
+      if (!before)
+        batch.set(
+          target,
+          accommodationSchema.parse({ ...row, ...NEVER_SYNCED, hostId: currentUser().id, archived: false }),
+        );
       else if (edited.length > 0) batch.update(target, Object.fromEntries(edited));
     }
   });
@@ -63,7 +81,7 @@ export const saveAccess = (id: string, access: AccessInfo): Promise<void> =>
   write((batch) => batch.set(ref('accessInfo', id), { id, ...access, changedAt: serverTimestamp() }));
 
 export const saveManual = (id: string, manual: Manual): Promise<void> =>
-  write((batch) => batch.set(ref('manuals', id), { id, ...manual }));
+  write((batch) => batch.set(ref('manuals', id), { id, ...manual, changedAt: serverTimestamp() }));
 
 /** Replaces the `stored` items by `items`, in their order. */
 export function savePlaceList<List extends keyof Lists>(

@@ -1,4 +1,11 @@
-import { type Application, applicationId, type Posting, type PostingFields } from '@domain/postings';
+import type { z } from 'zod';
+import {
+  type Application,
+  applicationId,
+  type Posting,
+  type PostingFields,
+  type postingSchema,
+} from '@domain/postings';
 import type { Day, Instant } from '@domain/time';
 import { services } from '@/config/services';
 import type { Source } from '@/store/live';
@@ -44,7 +51,12 @@ export const ownApplicationsSource = (managerId: string, max: number): Source<Ap
   });
 
 export function createPosting(fields: PostingFields, createdAt: Instant): Promise<void> {
-  const posting: Posting = { ...fields, hostId: currentUser().id, status: 'open', createdAt };
+  const posting: z.input<typeof postingSchema> = {
+    ...fields,
+    hostId: currentUser().id,
+    status: 'open',
+    createdAt,
+  };
   return write((batch) => batch.set(ref('jobPostings', posting.id), posting));
 }
 

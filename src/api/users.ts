@@ -10,6 +10,7 @@ import { currentUser } from '@/store/session';
 import { serverAction } from './call';
 import { documentSource, type Filter, listSource, ref, write } from './firestore';
 
+import { arrayRemove, arrayUnion } from 'firebase/firestore';
 export const userSource = (userId: string): Source<User | null> => documentSource('users', userId);
 
 export const profileSource = (userId: string): Source<ManagerProfile | null> =>
@@ -29,6 +30,11 @@ export const saveName = (displayName: string): Promise<void> =>
 
 export const saveNoticeSwitch = (name: NoticeSwitch, on: boolean): Promise<void> =>
   write((batch) => batch.update(ref('users', currentUser().id), { [`notify.${name}`]: on }));
+
+export const saveDayOff = (weekday: number, off: boolean): Promise<void> =>
+  write((batch) =>
+    batch.update(ref('users', currentUser().id), { daysOff: (off ? arrayUnion : arrayRemove)(weekday) }),
+  );
 
 export function saveProfile(profile: ProfileFields): Promise<void> {
   const { id } = currentUser();

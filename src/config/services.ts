@@ -15,8 +15,10 @@ export interface DevicePush extends Pick<PushSender, 'register'> {
   /** Whether notifications are allowed, after asking the user if the system still lets the app ask. */
   ensurePermission(): Promise<boolean>;
   hasPermission(): Promise<boolean>;
+  /** Whether any of the app's Android channels is switched off. */
+  hasChannelOff(): Promise<boolean>;
   onTokenChange(listener: (token: PushToken) => void): Stop;
-  /** Also reports the tap that launched the app, once. */
+  /** Reports each tap once, the one that launched the app included. */
   onTap(listener: (data: unknown) => void): Stop;
   /** Empties the tray and stops pushes from reaching this device. */
   unregister(): Promise<void>;

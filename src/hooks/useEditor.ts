@@ -19,18 +19,23 @@ export function useLeaveGuard(unsaved: boolean): void {
   });
 }
 
+/** What a form's `save` returns when its user thought better of it. */
+export const CALLED_OFF = Symbol('called off');
+
+export type Editor<Input extends FieldValues, Output> = SubmitForm<Input, Output> & { close(): void };
+
 /** A screen's form: guarded until it is saved, after which the screen stays or closes. */
 export function useEditor<Input extends FieldValues, Output extends FieldValues>(
   schema: z.ZodType<Output, Input>,
   defaultValues: DefaultValues<NoInfer<Input>>,
   save: (values: Output) => Promise<unknown>,
   then: 'stay' | 'close',
-): SubmitForm<Input, Output> & { close(): void } {
+): Editor<Input, Output> {
   const navigation = useNavigation();
   const [closing, setClosing] = useState(false);
   const form = useSubmitForm(schema, defaultValues, async (values, { getValues, reset }) => {
     const submitted = structuredClone(getValues());
-    await save(values);
+    if ((await save(values)) === CALLED_OFF) return;
     reset(submitted, { keepValues: true });
     toast(t('common.saved'));
     setClosing(then === 'close');

@@ -14,7 +14,10 @@ export type Routes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   Inbox: undefined;
   Concern: { concern: Concern };
-  AddCleaning: { accommodationId: string; date: Day } | undefined;
+  Day: { date: Day };
+  EditCleaning: { cleaningId: string };
+  /** `questionId` names the question that the new cleaning answers. */
+  AddCleaning: { accommodationId: string; date: Day; questionId?: string } | undefined;
   /** `inboxId` names the notice that led here. */
   Cleaning: { cleaningId: string; inboxId?: string };
   Run: { cleaningId: string };
@@ -22,7 +25,7 @@ export type Routes = {
   Report: { cleaningId: string };
   /** `edit` is a place's id or `all`. Without it the editor starts with one blank row. */
   PlaceEditor: { edit: string } | undefined;
-  Place: { accommodationId: string };
+  Place: { accommodationId: string; tab?: 'access' };
   ChatRoom: { threadId: string };
   /** With an `id` it corrects that cleaning. Without, the other fields fill in a new one. */
   OutsideCleaning: { id?: string; date: Day; placeText?: string; fee?: string };
@@ -32,6 +35,7 @@ export type Routes = {
   Apply: { postingId: string };
   Profile: undefined;
   AddRole: undefined;
+  Hosts: undefined;
 };
 
 export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;

@@ -54,7 +54,7 @@ test('a cancellation by sync tells both at once, in the place of the reminder in
   await world.sync();
   for (const userId of [world.host, world.manager]) {
     const [reminder, cancellation] = world.pushesTo(userId).slice(-2);
-    expect([reminder.title, cancellation.title]).toEqual(['Cleaning tomorrow', 'Cleaning cancelled']);
+    expect([isReminder(reminder), cancellation.title]).toEqual([true, 'Cleaning cancelled']);
     expect(cancellation.data.collapseKey).toBe(reminder.data.collapseKey);
   }
 });
@@ -107,16 +107,16 @@ describe('a moved cleaning', () => {
 
     expect(await reminderRows(world)).toHaveLength(4);
     expect(world.titlesTo(world.manager).slice(1)).toEqual([
-      'Cleaning tomorrow',
+      'Your answer is needed',
       'Cleaning moved',
       'Cleaning moved',
-      'Cleaning today',
+      'Your answer is needed',
     ]);
     expect(world.titlesTo(world.host)).toEqual([
-      'Cleaning tomorrow',
+      'Cleaning not confirmed yet',
       'Cleaning moved',
       'Short-notice cleaning',
-      'Cleaning today',
+      'Cleaning not confirmed yet',
     ]);
   });
 });
@@ -132,7 +132,7 @@ test('reassigning tells the manager who is taken off, and reminds only the new o
 
   expect((await deliveries(world, cleaning))[world.manager]).toMatchObject(skipped('off_cleaning'));
   expect(world.titlesTo(world.manager)).toEqual(['Cleaning request', 'No longer your cleaning']);
-  expect(world.titlesTo(world.backup)).toEqual(['Cleaning request', 'Cleaning today']);
+  expect(world.titlesTo(world.backup)).toEqual(['Cleaning request', 'Your answer is needed']);
   expect(remindersTo(world, world.host)[0].body).toContain('Still awaiting an answer from Lee Hyunwoo');
 });
 
@@ -153,7 +153,7 @@ test('a checkout that appears after 18:00 the day before is told at once, in pla
   expect(world.titlesTo(world.manager)).toEqual(['Cleaning request']);
   await world.run('sweepOutbox', '2027-03-01 20:31');
   await world.run('sendReminders', '2027-03-02 08:00');
-  expect(world.titlesTo(world.host)).toEqual(['Short-notice cleaning', 'Cleaning today']);
+  expect(world.titlesTo(world.host)).toEqual(['Short-notice cleaning', 'Cleaning not confirmed yet']);
 });
 
 describe('a notice that waits for a retry', () => {
@@ -182,9 +182,10 @@ describe('a notice that waits for a retry', () => {
   });
 
   test('is dropped if it is a request since made again', async () => {
-    const world = await whileGatewayIsDown(async ({ reassign, addCleaning, manager, wait }) => {
+    const world = await whileGatewayIsDown(async ({ reassign, addCleaning, manager, backup, wait }) => {
       const cleaning = await addCleaning('2027-03-05');
       wait(MINUTE);
+      await reassign(cleaning, backup);
       await reassign(cleaning, manager);
     });
     expect(world.titlesTo(world.manager)).toEqual(['Cleaning request']);
@@ -202,7 +203,8 @@ describe('a notice that waits for a retry', () => {
       await sync({ ...stay, checkOut: '2027-03-04' }, { ...other, checkOut: '2027-03-13' });
       await sync({ ...other, checkOut: '2027-03-13' });
     });
-    const told = world.pushesTo(world.host).map(({ title, body }) => `${title}: ${body.split(' · ')[1]}`);
-    expect(told.sort()).toEqual(['Cleaning cancelled: Thu, Mar 4', 'Cleaning moved: Sat, Mar 13']);
+    expect(world.pushesTo(world.host).map(({ body }) => body)).toEqual([
+      'Cleaning cancelled · Hongdae Loft · Thu, Mar 4\nCleaning moved · Hongdae Loft · Sat, Mar 13',
+    ]);
   });
 });

@@ -1,7 +1,12 @@
+import { MINUTE } from '@domain/time';
 import { createFunctions } from '@server/createFunctions';
+import { deviceFields } from '@server/notices/devices';
+import { createGatewaySender } from '@server/notices/gateway';
 import { runJob } from '../../dev/jobs';
+import { mockGateway } from '../../dev/standIns/gateway';
+import { serve } from '../support/http';
 
-export const isReminder = ({ data }) => /_day_(before|of)_/.test(data.inboxId);
+export const isReminder = ({ data }) => /_day_(before|of)/.test(data.inboxId ?? data.collapseKey);
 
 export const remindersTo = (world, userId) => world.pushesTo(userId).filter(isReminder);
 
@@ -55,9 +60,10 @@ export async function freezeAt(world, step, job = 'sendReminders') {
   const services = {
     ...world.services,
     db: Object.assign(Object.create(world.db), { batch }),
-    pushSender: (tokenOf) => ({
-      send: (...push) => around('send', () => world.services.pushSender(tokenOf).send(...push)),
-    }),
+    push: {
+      ...world.services.push,
+      send: (...push) => around('send', () => world.services.push.send(...push)),
+    },
   };
 
   const ended = runJob(
@@ -71,14 +77,56 @@ export async function freezeAt(world, step, job = 'sendReminders') {
 
 /** Makes each push for which `fails` holds fail. Returns the pushes that have failed so far. */
 export function failPushes(world, fails) {
-  const working = world.services.pushSender;
+  const working = world.services.push;
   const failed = [];
-  world.services.pushSender = (tokenOf) => ({
+  world.services.push = {
+    ...working,
     async send(userId, title, body, data) {
-      if (!fails(data)) return working(tokenOf).send(userId, title, body, data);
-      failed.push({ data, at: world.now() });
-      throw new Error('The gateway is down');
+      if (!fails(data)) return working.send(userId, title, body, data);
+      failed.push({ data, body, at: world.now() });
+      throw new Error('Apple refused it');
     },
-  });
+  };
   return failed;
+}
+
+/** Sends the world's pushes through the production adapter to a mock gateway. */
+export async function throughGateway(world, behaviour?, settings = {}) {
+  const gateway = mockGateway(behaviour);
+  const url = await serve(gateway.app);
+  world.services.push = createGatewaySender({
+    url,
+    token: gateway.token,
+    bundleId: 'app',
+    clock: world.services.clock,
+    ...settings,
+  });
+  return Object.assign(gateway, { url, titles: () => gateway.requests.flat().map(({ title }) => title) });
+}
+
+/** Copies of an accepted cleaning for 2 March, each with a host and a manager of its own. */
+export async function crowd(world, size) {
+  const cleaning = await world.accepted('2027-03-02');
+  const user = await world.read('users', world.manager);
+  const batch = world.db.batch();
+  for (let n = 1; n < size; n++) {
+    const people = { hostId: `host${n}`, managerId: `manager${n}` };
+    batch.create(world.db.doc(`cleanings/copy${n}`), { ...cleaning, ...people, id: `copy${n}` });
+    for (const id of Object.values(people))
+      batch.create(world.db.doc(`users/${id}`), {
+        ...user,
+        id,
+        ...deviceFields([{ token: id, platform: 'ios', language: 'en', registeredAt: 0 }]),
+      });
+  }
+  await batch.commit();
+  world.pushes.length = 0;
+  return cleaning;
+}
+
+export async function sweepFor(world, minutes, every = 1) {
+  for (let minute = 0; minute < minutes; minute += every) {
+    world.wait(every * MINUTE);
+    await world.run('sweepOutbox');
+  }
 }

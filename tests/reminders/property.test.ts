@@ -1,11 +1,17 @@
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { MINUTE } from '@domain/time';
+import { updateAll } from '@server/data/bulk';
+import { addPlace } from '../../dev/actors';
 import { newStay } from '../../dev/standIns/calendars';
+import { seoul } from '../support/schedule';
 import { createWorld, refusalOf } from '../support/world';
 import { failPushes, freezeAt, isReminder, reminderRows, STEPS } from './faults';
 
 const DATE = '2027-03-02';
+/** The three cleanings differ in their place's name, which is how a push for several names them. */
+const names = (push, cleaning) => push.body.includes(cleaning.placeName);
+
 const which = fc.nat(2);
 
 const event = fc.oneof(
@@ -26,10 +32,19 @@ test('in any mix of faults and changes, no reminder is lost, doubled in the inbo
     const world = await createWorld();
     const stay = newStay('2027-02-27', DATE);
     await world.sync(stay);
-    await world.addCleaning(DATE, { windowStart: '12:00' });
-    await world.addCleaning(DATE, { windowStart: '13:00' });
+    for (const name of ['Attic', 'Basement']) {
+      await world.addCleaning(DATE, {
+        accommodationId: await addPlace(world, {
+          name,
+          hostId: world.host,
+          dedicatedManagerId: world.manager,
+        }),
+      });
+    }
+    // Both have worked for this host, so no daily allowance holds a push back.
+    await updateAll(world.db.collection('relations'), { accepted: true });
     await world.run('assign', '2027-03-01 18:00');
-    const cleanings = await world.cleanings();
+    const cleanings = await world.all('cleanings');
     const unreachable = new Set();
     const failed = failPushes(world, ({ userId }) => unreachable.has(userId));
 
@@ -47,14 +62,17 @@ test('in any mix of faults and changes, no reminder is lost, doubled in the inbo
     };
 
     async function play(next) {
-      const [before, seen] = [await world.cleanings(), world.pushes.length];
+      const [before, seen] = [await world.all('cleanings'), world.pushes.length];
       world.wait(1);
       await actions[next.type](next);
-      for (const { data } of world.pushes.slice(seen).filter(isReminder)) {
-        const cleaning = before.find(({ id }) => id === data.cleaningId);
-        expect(cleaning.status).not.toBe('cancelled');
-        expect(cleaning.date).toBe(DATE);
-        expect([cleaning.hostId, cleaning.managerId]).toContain(data.userId);
+      for (const push of world.pushes.slice(seen).filter(isReminder)) {
+        for (const cleaning of before.filter((each) => names(push, each))) {
+          const standing = before.find(
+            ({ placeName, status }) => placeName === cleaning.placeName && status !== 'cancelled',
+          );
+          expect(standing.date).toBe(DATE);
+          expect([standing.hostId, standing.managerId]).toContain(push.data.userId);
+        }
       }
     }
 
@@ -67,14 +85,16 @@ test('in any mix of faults and changes, no reminder is lost, doubled in the inbo
       (row) => `${row.subject.cleaning.id} ${row.kind} ${row.userId}`,
     );
     expect(new Set(rows).size).toBe(rows.length);
-    expect((await world.all('outbox')).filter(({ dueAt }) => dueAt !== null)).toEqual([]);
+    expect(
+      (await world.all('outbox')).filter(({ dueAt }) => dueAt !== null && dueAt < seoul(`${DATE} 07:00`)),
+    ).toEqual([]);
 
     const crashes = events.filter(({ type }) => type === 'crash').length;
-    for (const cleaning of await world.cleanings()) {
+    for (const cleaning of await world.all('cleanings')) {
       if (cleaning.status === 'cancelled' || cleaning.date !== DATE) continue;
       const original = cleanings.find(({ id }) => id === cleaning.id);
       for (const userId of [cleaning.hostId, cleaning.managerId]) {
-        const isTheirs = ({ data }) => data.userId === userId && data.cleaningId === cleaning.id;
+        const isTheirs = (push) => push.data.userId === userId && names(push, cleaning);
         const wasOwed =
           original?.scheduledAt === cleaning.scheduledAt &&
           [original.hostId, original.managerId].includes(userId);

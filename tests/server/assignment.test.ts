@@ -1,5 +1,9 @@
 import { expect, test } from 'vitest';
+import { DEFAULT_WINDOW } from '@domain/place';
+import { addPlace, finishRun, startRun } from '../../dev/actors';
+import { throughGateway } from '../reminders/faults';
 import { applicationTo, postingBy } from '../support/furnish';
+import { seoul } from '../support/schedule';
 import { createWorld, refusalOf } from '../support/world';
 
 test('twelve silent hours pass a request to the backup, and twelve more alert the host', async () => {
@@ -84,6 +88,82 @@ test('two simultaneous choices fill a posting once', async () => {
   const [chosen, rejected] = refusals[0] ? applicants.toReversed() : applicants;
   expect((await world.read('accommodations', world.place)).dedicatedManagerId).toBe(chosen);
   expect((await world.read('applications', `posting_${rejected}`)).status).toBe('rejected');
-  expect(world.titlesTo(chosen).sort()).toEqual(['Cleaning request', 'You were chosen']);
-  expect(world.titlesTo(rejected)).toEqual([]);
+  expect(world.pushesTo(chosen)).toMatchObject([
+    { body: expect.stringMatching(/^You were chosen.*\nCleaning request/) },
+  ]);
+  expect(world.titlesTo(rejected)).toEqual(['Application not chosen']);
+});
+
+test('a run elsewhere, for any host, puts off the question until the last hour', async () => {
+  const world = await createWorld();
+  const hostId = await world.person('host', 'Choi Yuna');
+  const accommodationId = await addPlace(world, { hostId, dedicatedManagerId: world.manager });
+  await world.call(hostId, 'addCleaning', {
+    id: 'first',
+    accommodationId,
+    date: '2027-03-03',
+    ...DEFAULT_WINDOW,
+    note: '',
+  });
+  const first = await world.answer({ id: 'first' }, 'accept');
+  const last = await world.accepted('2027-03-03');
+  world.setTime('2027-03-03 11:00');
+  await startRun(world, first);
+  await world.run('assign', '2027-03-03 13:00');
+  world.setTime('2027-03-03 13:20');
+  await finishRun(world, first);
+  for (const time of ['13:59', '14:00', '14:29']) await world.run('assign', `2027-03-03 ${time}`);
+  expect((await world.read('cleanings', last.id)).steps).toEqual({ nudge: seoul('2027-03-03 14:00') });
+});
+
+test('a request for a cleaning that is weeks old is watched', async () => {
+  const world = await createWorld();
+  const cleaning = await world.accepted('2027-03-03');
+  await world.run('assign', '2027-03-25 10:00');
+  await world.reassign(cleaning, world.backup);
+  for (const time of ['10:30', '11:00']) await world.run('assign', `2027-03-25 ${time}`);
+  expect(world.titlesTo(world.host).at(-1)).toBe('Nobody has accepted');
+});
+
+test('a dead token found in sending a late request brings in the backup at the next minute', async () => {
+  const world = await createWorld();
+  await throughGateway(world, {
+    errorFor: (token) => (token === `phone-${world.manager}` ? 'Unregistered' : undefined),
+  });
+  await world.addCleaning('2027-03-01');
+  await world.run('assign', '2027-03-01 09:01');
+  expect(await world.cleanings()).toMatchObject([{ managerId: world.manager, secondId: world.backup }]);
+});
+
+test('an unreadable host or manager keeps their cleanings, and an unreadable place holds up no other', async () => {
+  const world = await createWorld();
+  const accommodationId = await addPlace(world, { hostId: world.host });
+  await world.addCleaning('2027-03-03', { accommodationId });
+  await world.accepted('2027-03-03');
+  for (const path of [`users/${world.host}`, `users/${world.manager}`, `accommodations/${accommodationId}`])
+    await world.db.doc(path).update({ id: 7 });
+  await world.run('assign', '2027-03-03 13:30');
+  expect(await world.cleanings()).toMatchObject([
+    { status: 'accepted', managerName: 'Park Jisoo', trouble: 'no_start' },
+  ]);
+});
+
+test('a manager who stops working with a host leaves everything of theirs, until she undoes it', async () => {
+  const world = await createWorld();
+  const cleaning = await world.accepted('2027-03-05');
+  const stop = (stopped) => world.call(world.manager, 'stopWorkingWith', { hostId: world.host, stopped });
+  await stop(true);
+  await stop(true);
+
+  expect(await world.cleanings()).toMatchObject([{ status: 'requested', managerId: world.backup }]);
+  expect((await world.all('threads')).flatMap(({ memberIds }) => memberIds)).not.toContain(world.manager);
+  expect(world.pushesTo(world.host)).toMatchObject([
+    { body: expect.stringContaining('stopped working with you · Park Jisoo') },
+  ]);
+  expect(await refusalOf(world.reassign(cleaning, world.manager))).toBe('manager_unavailable');
+  await world.edit('onPlaceChanged', `accommodations/${world.place}`, { dedicatedManagerId: world.manager });
+  expect((await world.read('accommodations', world.place)).dedicatedManagerId).toBeNull();
+
+  await stop(false);
+  expect(await refusalOf(world.reassign(cleaning, world.manager))).toBeNull();
 });

@@ -48,7 +48,10 @@ test('the server holds a run to its order, tells the host, and then requests the
 
   expect(await attempt(await photo('after'), { type: 'finish' })).toBeNull();
   expect(await world.cleanings()).toMatchObject([{ status: 'done' }, { status: 'requested' }]);
-  expect(world.titlesTo(world.host)).toEqual(['Cleaning started', 'Cleaning finished']);
+  expect(world.titlesTo(world.host)).toEqual([
+    'Cleaning started',
+    'Cleaning finished, with something to check',
+  ]);
 });
 
 test('a run cannot begin before its date', async () => {
@@ -73,7 +76,7 @@ test('steps sent again change nothing, and keep the times at which they were tak
     world.call(world.manager, 'recordRun', { cleaningId: cleaning.id, date: cleaning.date, steps });
   const stamped = (time, actions) =>
     actions.map((action, n) => ({ id: `${time.slice(0, 2)}-${n}`, at: seoul(`2027-03-01 ${time}`), action }));
-  world.setTime('2027-03-01 19:00');
+  world.setTime('2027-03-01 14:00');
 
   const opening = stamped('11:05', [await photo('before'), { type: 'start', checklist: [] }]);
   await Promise.all([record(opening), record(opening)]);

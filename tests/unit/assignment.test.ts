@@ -1,8 +1,10 @@
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { answerRequest, assign, nextCheckAt, reassign } from '@domain/assignment';
+import { answerRequest } from '@domain/answers';
+import { assign, nextCheckAt } from '@domain/assignment';
 import { byStartTime, isOpen, needsHost } from '@domain/cleaning';
-import { noticeOfChange } from '@domain/notices/changes';
+import { reassign } from '@domain/hostChoices';
+import { announce } from '@domain/notices/changes';
 import { Refusal } from '@domain/refusal';
 import { addCleaning, cancelCleaning } from '@domain/schedule';
 import { addDays, HOUR } from '@domain/time';
@@ -12,7 +14,7 @@ const holders = ({ cleanings }) =>
   cleanings.map((cleaning) => cleaning.unassignedReason ?? `${cleaning.status} ${cleaning.managerId}`);
 
 function answer(schedule, index, given) {
-  answerRequest(schedule, schedule.cleanings[index], given);
+  answerRequest(schedule, schedule.cleanings[index], schedule.cleanings[index].managerId, given);
   assign(schedule);
 }
 
@@ -77,7 +79,8 @@ test('after any history, no cleaning is left without someone having been told', 
       else if (type === 'cancel') cancelCleaning(cleaning, 'host');
       else if (type === 'reassign') reassign(schedule, cleaning, managerId ?? 'other');
       else if (type === 'slot') schedule.place[n % 2 ? 'backupManagerId' : 'dedicatedManagerId'] = managerId;
-      else answerRequest(schedule, cleaning, type);
+      else if (cleaning.managerId)
+        answerRequest(schedule, cleaning, cleaning.secondId ?? cleaning.managerId, type);
     } catch (error) {
       if (!(error instanceof Refusal)) throw error;
       return false;
@@ -97,7 +100,7 @@ test('after any history, no cleaning is left without someone having been told', 
       if (next.type === 'wait' && schedule.now < checkAt) expect(schedule.cleanings).toEqual(before);
 
       schedule.cleanings.forEach((cleaning, index) => {
-        const rows = noticeOfChange(schedule, before[index], cleaning, null)?.rows ?? [];
+        const rows = announce(schedule, before[index], cleaning, null).flatMap((notice) => notice.rows);
         for (const { userId } of rows) told.add(`${cleaning.id} ${userId}`);
         const formerManager = before[index] && isOpen(before[index]) && before[index].managerId;
         if (formerManager && (formerManager !== cleaning.managerId || !isOpen(cleaning))) {

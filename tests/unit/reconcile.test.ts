@@ -1,7 +1,8 @@
 import { expect, test } from 'vitest';
-import { answerRequest, assign } from '@domain/assignment';
+import { answerRequest } from '@domain/answers';
+import { assign } from '@domain/assignment';
 import { reconcile } from '@domain/feeds/reconcile';
-import { noticeOfChange } from '@domain/notices/changes';
+import { announce } from '@domain/notices/changes';
 import { wordNotice } from '@domain/notices/wording';
 import { cancelCleaning } from '@domain/schedule';
 import { transition } from '@domain/transitions';
@@ -17,10 +18,10 @@ function linked(joinsStays = false) {
     const before = structuredClone(schedule.cleanings[0]);
     bookings = reconcile(schedule, bookings, { stays, joinsStays });
     assign(schedule);
-    const row = noticeOfChange(schedule, before, schedule.cleanings[0], null)?.rows.find(
-      ({ role }) => role === 'host',
-    );
-    return row && wordNotice(row, row.subject, 'en', schedule.today).body;
+    const row = announce(schedule, before, schedule.cleanings[0], null)
+      .flatMap(({ rows }) => rows)
+      .find(({ role }) => role === 'host');
+    return row && wordNotice(row, row.subject, 'en', schedule.now).body;
   }
   sync(stay);
   const standing = () =>
@@ -49,7 +50,7 @@ test.each([
 
 test('a stay extended after its cleaning started gets another', () => {
   const { schedule, cleaning, sync, standing } = linked();
-  answerRequest(schedule, cleaning, 'accept');
+  answerRequest(schedule, cleaning, 'dedicated', 'accept');
   passTime(schedule, seoul('2027-03-06 11:00'));
   transition(cleaning, 'start');
   sync({ ...stay, checkOut: '2027-03-08' });
@@ -58,7 +59,7 @@ test('a stay extended after its cleaning started gets another', () => {
 
 test('an accepted cleaning that moves is requested afresh', () => {
   const { schedule, cleaning, sync } = linked();
-  answerRequest(schedule, cleaning, 'accept');
+  answerRequest(schedule, cleaning, 'dedicated', 'accept');
   passTime(schedule, seoul('2027-03-04 10:00'));
   sync({ ...stay, checkOut: '2027-03-08' });
   expect(cleaning).toMatchObject({ status: 'requested', managerId: 'dedicated', requestedAt: schedule.now });

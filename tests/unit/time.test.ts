@@ -1,8 +1,9 @@
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { monthlyTotal } from '@domain/earnings';
-import { createNotice, subjectOf } from '@domain/notices/outbox';
+import { createNotice } from '@domain/notices/outbox';
 import { reminderStatus } from '@domain/notices/reminders';
+import { subjectOf } from '@domain/notices/subject';
 import { wordNotice } from '@domain/notices/wording';
 import { dayOf, instantOf, MINUTE, timeOf } from '@domain/time';
 import { scheduleWith, seoul } from '../support/schedule';
@@ -43,7 +44,7 @@ const [cleaning] = scheduleWith(['2027-03-02']).cleanings;
 const reader = { userId: 'dedicated', role: 'manager', kind: 'day_before' };
 
 test('an inbox row stops saying "tomorrow" when that is no longer true', () => {
-  const titleOn = (today) => wordNotice(reader, subjectOf(cleaning), 'en', today).title;
+  const titleOn = (today) => wordNotice(reader, subjectOf(cleaning), 'en', seoul(`${today} 12:00`)).title;
   expect(['2027-03-01', '2027-03-02'].map(titleOn)).toEqual(['Cleaning tomorrow', 'Cleaning reminder']);
 });
 

@@ -1,4 +1,4 @@
-import { FieldPath, FieldValue, type Query } from 'firebase-admin/firestore';
+import { FieldValue, type Query } from 'firebase-admin/firestore';
 import pMap from 'p-map';
 import type { Cleaning } from '@domain/cleaning';
 import type { Photo } from '@domain/photo';
@@ -6,7 +6,7 @@ import { DAY } from '@domain/time';
 import { deleteAll, updateAll } from '../data/bulk';
 import { each, type Found, read, table } from '../data/collections';
 import { removePhoto } from '../media/remove';
-import type { Services } from '../services';
+import type { Services, Work } from '../services';
 import { withdraw } from './deletion';
 
 // By then the user's tokens have run out, and no reminder that names them is still being sent.
@@ -42,18 +42,23 @@ async function purgeHost(services: Services, userId: string): Promise<void> {
     }
     await batch.commit();
   });
-  for (const name of ['bookings', 'applications', 'jobPostings'] as const) {
+  for (const name of ['bookings', 'applications', 'jobPostings', 'questions', 'relations'] as const) {
     await deleteAll(table(db, name).where('hostId', '==', userId));
   }
-  await updateAll(table(db, 'inbox').where('subject.hostId', '==', userId), {
-    'subject.hostId': null,
-    'subject.placeName': null,
-  });
+
   await forEach(table(db, 'cleanings').where('hostId', '==', userId), (doc) => {
     const cleaning = doc.value;
     const isEarnedByAnother = cleaning.status === 'done' && ![null, userId].includes(cleaning.managerId);
     return isEarnedByAnother
-      ? doc.ref.update({ hostId: null, hostName: null, placeName: null, note: '' })
+      ? doc.ref.update({
+          hostId: null,
+          hostName: null,
+          placeName: null,
+          note: '',
+          declines: [],
+          acceptedIds: [],
+          takenOffIds: [],
+        })
       : removeCleaning(services, cleaning);
   });
 }
@@ -63,6 +68,28 @@ async function isInReport({ db }: Services, { id, target }: Photo): Promise<bool
   return Boolean(run?.finishedAt && run.photos.some((photo) => photo.id === id));
 }
 
+/** A cleaning can name her in lists that no query reaches, so those of every host that she knows are looked through. */
+async function forgetOnCleanings({ db }: Services, userId: string): Promise<void> {
+  await forEach(table(db, 'relations').where('managerId', '==', userId), ({ value: { hostId } }) =>
+    forEach(
+      table(db, 'cleanings').where('hostId', '==', hostId),
+      async ({ ref, value: { declines, acceptedIds, takenOffIds } }) => {
+        const hers = declines.filter(({ managerId }) => managerId === userId);
+        if (hers.length === 0 && ![...acceptedIds, ...takenOffIds].includes(userId)) return;
+        const without = FieldValue.arrayRemove(userId);
+        await ref.update({
+          acceptedIds: without,
+          takenOffIds: without,
+          ...(hers.length > 0 && { declines: FieldValue.arrayRemove(...hers) }),
+        });
+      },
+    ),
+  );
+  await updateAll(table(db, 'accommodations').where('keptIds', 'array-contains', userId), {
+    keptIds: FieldValue.arrayRemove(userId),
+  });
+}
+
 async function purgeManager(services: Services, userId: string): Promise<void> {
   const { db } = services;
   await forEach(table(db, 'cleanings').where('managerId', '==', userId), (doc) =>
@@ -70,27 +97,17 @@ async function purgeManager(services: Services, userId: string): Promise<void> {
       ? doc.ref.update({ managerId: null, managerName: null })
       : removeCleaning(services, doc.value),
   );
-  await updateAll(table(db, 'inbox').where('subject.cleaning.managerId', '==', userId), {
-    'subject.cleaning.managerId': null,
-    'subject.cleaning.managerName': null,
-  });
-  const [served, reader] = [
-    new FieldPath('access', 'served', userId),
-    new FieldPath('access', 'readers', userId),
-  ];
-  await forEach(table(db, 'schedules').orderBy(served), ({ ref }) =>
-    ref.update(served, FieldValue.delete(), reader, FieldValue.delete()),
-  );
-  for (const name of ['outsideCleanings', 'applications'] as const) {
+  await forgetOnCleanings(services, userId);
+  for (const name of ['outsideCleanings', 'applications', 'relations'] as const) {
     await deleteAll(table(db, name).where('managerId', '==', userId));
   }
 }
 
 /** Whatever leads to other data goes after that data, and the user document last of all, so a rerun finds the rest. */
-async function purge(services: Services, userId: string): Promise<void> {
+async function purge(services: Work, userId: string): Promise<void> {
   const { db, auth } = services;
   await withdraw(services, userId);
-  await deleteAll(table(db, 'inbox').where('userId', '==', userId));
+
   await purgeHost(services, userId);
   await purgeManager(services, userId);
 
@@ -105,7 +122,8 @@ async function purge(services: Services, userId: string): Promise<void> {
   await updateAll(threads.where('memberIds', 'array-contains', userId), {
     memberIds: FieldValue.arrayRemove(userId),
   });
-  await deleteAll(table(db, 'outbox').where('people', 'array-contains', userId));
+  for (const name of ['outbox', 'inbox'] as const)
+    await deleteAll(table(db, name).where('people', 'array-contains', userId));
 
   const { errors } = await auth.deleteUsers([userId]);
   if (errors[0]) throw new Error(errors[0].error.message);
@@ -116,7 +134,7 @@ async function purge(services: Services, userId: string): Promise<void> {
   await batch.commit();
 }
 
-export async function purgeAccounts(services: Services): Promise<void> {
+export async function purgeAccounts(services: Work): Promise<void> {
   const due = table(services.db, 'users').where('deletionRequestedAt', '<=', services.clock.now() - WAIT);
   await pMap(each(due), ({ ref }) => purge(services, ref.id), { concurrency: 1, stopOnError: false });
 }

@@ -5,6 +5,7 @@ import { Refusal } from '@domain/refusal';
 import type { Handler } from '../callable';
 import { readVersioned, table } from '../data/collections';
 import { retryLostRaces, saveIfUnchanged } from '../data/races';
+import { deviceFields } from '../notices/devices';
 
 // No 0, 1, I, L or O, which are misread when a code is passed on.
 const CODE_LETTERS = '23456789ABCDEFGHJKMNPQRSTUVWXYZ';
@@ -41,9 +42,9 @@ export const addRole: Handler<'addRole'> = async (
       authId: id,
       displayName,
       language,
-      notify: { day_before: true, day_of: true, other: true },
-      pushToken: null,
-      pushPlatform: null,
+      notify: { day_before: true, day_of: true, other: true, chat: true },
+      daysOff: [],
+      ...deviceFields([]),
       createdAt: clock.now(),
       deletionRequestedAt: null,
       ...stored?.value,

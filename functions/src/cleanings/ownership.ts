@@ -1,5 +1,5 @@
 import type { Firestore } from 'firebase-admin/firestore';
-import { assertStillTheirs } from '@domain/assignment';
+import { assertStillTheirs } from '@domain/answers';
 import type { Cleaning } from '@domain/cleaning';
 import type { Documents } from '@domain/documents';
 import { Refusal } from '@domain/refusal';

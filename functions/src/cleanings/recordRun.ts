@@ -1,16 +1,16 @@
-import { assertStillTheirs } from '@domain/assignment';
+import { assertStillTheirs } from '@domain/answers';
 import { type Cleaning, isConfirmed } from '@domain/cleaning';
 import type { Photo } from '@domain/photo';
 import { Refusal } from '@domain/refusal';
-import { applyStep, emptyRun, type RunStep } from '@domain/run';
+import { applyStep, emptyRun, findingsOf, type RunStep } from '@domain/run';
 import { type Instant, instantOf } from '@domain/time';
 import { transition } from '@domain/transitions';
-import { changeCleaning } from '../schedule/changeSchedule';
 import type { Handler } from '../callable';
 import { readMany, readVersioned, table, type Write } from '../data/collections';
 import { retryLostRaces, saveIfUnchanged } from '../data/races';
 import { removePhoto } from '../media/remove';
-import { commitWithNotices } from '../push/outbox';
+import { commitWithNotices } from '../notices/outbox';
+import { changeCleaning } from '../schedule/changeSchedule';
 import type { Services } from '../services';
 import { readAsManager } from './ownership';
 
@@ -51,9 +51,16 @@ export const recordRun: Handler<'recordRun'> = async (services, caller, { cleani
     return saveIfUnchanged(table(db, 'runs').doc(cleaningId), run, stored?.version);
   };
 
-  // Between start and finish nobody else can change the cleaning, so ticks need not load its schedule.
+  // Ticks change nothing of the cleaning, so they need not load its schedule.
   if (found.status === 'in_progress' && steps.every(({ action }) => action.type !== 'finish')) {
-    await retryLostRaces(async () => commitWithNotices(services, [], [await advance(found)]));
+    await retryLostRaces(async () => {
+      const current = await readVersioned(db, 'cleanings', cleaningId);
+      if (!current) throw new Refusal('cancelled');
+      // This stores nothing, but fails if the host has just taken the cleaning over.
+      const unchanged: Write = (batch) =>
+        batch.update(current.ref, { id: cleaningId }, { lastUpdateTime: current.version });
+      await commitWithNotices(services, [], [await advance(current.value), unchanged]);
+    });
   } else {
     await changeCleaning(services, found, async (cleaning, _schedule, writes) => {
       writes.push(await advance(cleaning));
@@ -61,6 +68,7 @@ export const recordRun: Handler<'recordRun'> = async (services, caller, { cleani
       if (cleaning.status === 'accepted' && startedAt !== null) transition(cleaning, 'start', { startedAt });
       if (cleaning.status === 'in_progress' && finishedAt !== null)
         transition(cleaning, 'finish', { finishedAt });
+      if (finishedAt !== null) cleaning.findings = findingsOf(run);
     });
   }
 

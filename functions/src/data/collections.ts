@@ -78,24 +78,23 @@ export const read = async <N extends TableName>(
   id: string,
 ): Promise<Tables[N] | undefined> => (await readVersioned(db, name, id))?.value;
 
-/** In one round trip. */
-export async function snapshotsOf<N extends TableName>(
-  db: Firestore,
-  name: N,
-  ids: string[],
-): Promise<DocumentSnapshot<Tables[N]>[]> {
-  if (ids.length === 0) return [];
-  const collection = table(db, name);
-  return (await db.getAll(...unique(ids).map((id) => collection.doc(id)))) as DocumentSnapshot<Tables[N]>[];
-}
+/** Documents by id, with the ids of those that exist and cannot be read. */
+export type ById<T> = Map<string, Found<T>> & { unreadable: string[] };
 
-/** The readable documents among `ids`, by id. */
-export const readMany = async <N extends TableName>(
+/** The documents among `ids`, in one round trip. */
+export async function readMany<N extends TableName>(
   db: Firestore,
   name: N,
   ids: string[],
-): Promise<Map<string, Found<Tables[N]>>> =>
-  new Map(readable(await snapshotsOf(db, name, ids)).map((document) => [document.ref.id, document]));
+): Promise<ById<Tables[N]>> {
+  const collection = table(db, name);
+  const refs = unique(ids).map((id) => collection.doc(id));
+  const snapshots = (refs.length > 0 ? await db.getAll(...refs) : []) as DocumentSnapshot<Tables[N]>[];
+  const byId = new Map(readable(snapshots).map((document) => [document.ref.id, document]));
+  return Object.assign(byId, {
+    unreadable: snapshots.filter(({ exists, id }) => exists && !byId.has(id)).map(({ id }) => id),
+  });
+}
 
 export const readAll = async <T>(query: Query<T>): Promise<T[]> =>
   readable((await query.get()).docs).map(({ value }) => value);

@@ -2,7 +2,9 @@ import { z } from 'zod';
 import { accessLedgerSchema } from '@domain/access';
 import type { ThreadHead } from '@domain/chat';
 import { DOCUMENTS } from '@domain/documents';
+import { day } from '@domain/fields';
 import { photoSchema } from '@domain/photo';
+import { termsSchema } from '@domain/schedule';
 import { instant, reference } from '@domain/stored';
 
 /** The server's own record of an accommodation. Every change to its cleanings rewrites it, which puts them in order. */
@@ -12,6 +14,12 @@ const scheduleState = z.object({
   access: accessLedgerSchema,
   /** Everyone who holds an open cleaning here. The security rules read this. */
   managerIds: z.array(reference),
+  teamIds: z.array(reference).default([]),
+  terms: termsSchema.prefault({ fees: {}, handovers: [] }),
+  /** The requests whose push has since been found to reach no phone. */
+  unreached: z.array(z.object({ cleaningId: reference, managerId: reference })).default([]),
+  /** The coming dates that sync has asked the host about. */
+  doubted: z.array(day).default([]),
   thread: z.custom<ThreadHead>(),
 });
 export type ScheduleState = z.output<typeof scheduleState>;
@@ -20,6 +28,10 @@ const ALL = {
   ...DOCUMENTS,
   schedules: scheduleState,
   photos: photoSchema,
+  /** Which worker runs the sweep, and until when. */
+  leases: z.object({ until: instant }),
+  /** Present while the push gateway is out. */
+  outages: z.object({ since: instant, retryAt: instant }),
   reminderTicks: z.object({ scannedAt: instant }),
   settlementSecrets: z.object({ accountNumber: z.string() }),
 };

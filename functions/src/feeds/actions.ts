@@ -6,7 +6,7 @@ import type { Handler } from '../callable';
 import { readAsHost } from '../cleanings/ownership';
 import { pages, read, readable, readMany, table, type Versioned } from '../data/collections';
 import { changeSchedule } from '../schedule/changeSchedule';
-import type { Services } from '../services';
+import type { Services, Work } from '../services';
 import { editBookings } from './bookings';
 import { syncFeed, syncPlace } from './syncFeed';
 
@@ -26,7 +26,7 @@ async function* linkedPlaces({ db }: Services): AsyncGenerator<[Feed, Versioned<
   }
 }
 
-export async function syncFeeds(services: Services): Promise<void> {
+export async function syncFeeds(services: Work): Promise<void> {
   await pMap(linkedPlaces(services), ([feed, place]) => syncFeed(services, feed, place), {
     concurrency: FEEDS_AT_ONCE,
     stopOnError: false,

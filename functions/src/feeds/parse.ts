@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 import ICAL from 'ical.js';
 import { present } from '@domain/lists';
-import { type Platform, platformOf } from '@domain/feeds/platforms';
+import { type FeedRules, platformOf } from '@domain/feeds/platforms';
 import type { Stay } from '@domain/feeds/stays';
 import type { FetchedCalendar } from '@domain/feeds/sync';
 import { SyncFailure } from '@domain/feeds/syncError';
@@ -62,7 +62,7 @@ function readDates(component: ICAL.Component): Pick<Stay, 'checkIn' | 'checkOut'
 const textOf = (component: ICAL.Component, name: string): string =>
   String(component.getFirstPropertyValue(name) ?? '').trim();
 
-function readStay(event: ICAL.Component, platform: Platform): Stay | null {
+function readStay(event: ICAL.Component, platform: FeedRules): Stay | null {
   if (textOf(event, 'status').toUpperCase() === 'CANCELLED') return null;
   if (platform.blockTitle?.test(textOf(event, 'summary'))) return null;
   const { checkIn, checkOut } = readDates(event);

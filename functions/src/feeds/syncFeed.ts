@@ -3,15 +3,15 @@ import { applyCalendar, type FetchedCalendar, syncFailed, syncSucceeded } from '
 import { SyncFailure } from '@domain/feeds/syncError';
 import type { Accommodation, Feed, SyncState } from '@domain/place';
 import type { Instant } from '@domain/time';
-import { changeSchedule } from '../schedule/changeSchedule';
 import { read, readVersioned, table, type Versioned } from '../data/collections';
 import { isLostRace } from '../data/races';
-import type { Services } from '../services';
+import { changeSchedule } from '../schedule/changeSchedule';
+import type { Services, Work } from '../services';
 import { editBookings } from './bookings';
 import { parseFeed } from './parse';
 
 async function fetchCalendar(
-  services: Services,
+  services: Work,
   feed: Feed,
   now: Instant,
 ): Promise<FetchedCalendar | SyncFailure> {
@@ -39,11 +39,7 @@ async function noteOnly(
   }
 }
 
-export async function syncFeed(
-  services: Services,
-  feed: Feed,
-  place: Versioned<Accommodation>,
-): Promise<void> {
+export async function syncFeed(services: Work, feed: Feed, place: Versioned<Accommodation>): Promise<void> {
   if (place.value.archived) return;
   const startedAt = services.clock.now();
   const result = await fetchCalendar(services, feed, startedAt);
@@ -67,7 +63,7 @@ export async function syncFeed(
 }
 
 /** False when the place has no feed. */
-export async function syncPlace(services: Services, accommodationId: string): Promise<boolean> {
+export async function syncPlace(services: Work, accommodationId: string): Promise<boolean> {
   const [feed, place] = await Promise.all([
     read(services.db, 'feeds', accommodationId),
     readVersioned(services.db, 'accommodations', accommodationId),

@@ -3,34 +3,48 @@ import type { Firestore } from 'firebase-admin/firestore';
 import { NO_ACCESS, updateAccess } from '@domain/access';
 import { nextCheckAt } from '@domain/assignment';
 import { cleaningThread, placeThread, type ThreadHead } from '@domain/chat';
-import { type Cleaning, isConfirmed, isOpen } from '@domain/cleaning';
-import { present, unique } from '@domain/lists';
-import { noticeOfChange } from '@domain/notices/changes';
+import { type Cleaning, isConfirmed, isOpen, managersOf } from '@domain/cleaning';
+import { unique } from '@domain/lists';
+import { announce } from '@domain/notices/changes';
 import type { Notice } from '@domain/notices/outbox';
 import { table, type Write } from '../data/collections';
 import { saveIfUnchanged } from '../data/races';
 import type { ScheduleState } from '../data/schemas';
+import { overtakeRows } from '../notices/inbox';
 import type { LoadedSchedule } from './loadSchedule';
+import { questionWrites } from './questions';
+import { relationWrites } from './relations';
 
 function nextState({ schedule, state, databaseNow }: LoadedSchedule): ScheduleState {
-  const access = updateAccess(state?.value.access ?? NO_ACCESS, schedule, databaseNow);
-  const holders = [...schedule.cleanings.filter(isOpen), ...Object.values(access.holds)];
+  const access = updateAccess(
+    state?.value.access ?? NO_ACCESS,
+    schedule,
+    state?.value.teamIds ?? [],
+    databaseNow,
+  );
+
   return {
     revision: state?.value.revision ?? 0,
     nextCheckAt: nextCheckAt(schedule),
     access,
-    managerIds: unique(present(holders.map(({ managerId }) => managerId))).sort(),
+    managerIds: unique(schedule.cleanings.filter(isOpen).flatMap(managersOf)).sort(),
+    teamIds: schedule.teamIds,
+    terms: schedule.terms,
+    unreached: [],
+    doubted: unique([...(state?.value.doubted ?? []), ...schedule.doubts.keys()]).filter(
+      (date) => date >= schedule.today,
+    ),
     thread: placeThread(schedule),
   };
 }
 
 /** The writes and notices that take the stored schedule to its working copy, `extra` writes included. */
-export function difference(
+export async function difference(
   db: Firestore,
   loaded: LoadedSchedule,
   actorId: string | null,
   extra: Write[],
-): { writes: Write[]; notices: Notice[] } {
+): Promise<{ writes: Write[]; notices: Notice[] }> {
   const { schedule, place, state, databaseNow } = loaded;
   const writes = [...extra];
 
@@ -40,19 +54,30 @@ export function difference(
     writes.push((batch) => batch.set(table(db, 'threads').doc(after.id), thread, { merge: true }));
   };
 
-  const saveCleaning = (after: Cleaning): Notice | null => {
+  const saveCleaning = (after: Cleaning): Notice[] => {
     const before = loaded.cleanings.get(after.id);
-    if (same(before, after)) return null;
     const ref = table(db, 'cleanings').doc(after.id);
     writes.push((batch) => (before ? batch.set(ref, after) : batch.create(ref, after)));
     saveThread(before && cleaningThread(before), cleaningThread(after), after.managerId !== null);
-    const runIsVoid = before && isConfirmed(before) && !isConfirmed(after) && after.status !== 'done';
-    if (runIsVoid) writes.push((batch) => batch.delete(table(db, 'runs').doc(after.id)));
-    return noticeOfChange(schedule, before, after, actorId);
+    const isStillHers =
+      before?.managerId === after.managerId && (isConfirmed(after) || after.status === 'done');
+    // It goes first, since `extra` may put another run in its place.
+    if (before && isConfirmed(before) && !isStillHers)
+      writes.unshift((batch) => batch.delete(table(db, 'runs').doc(after.id)));
+    return announce(schedule, before, after, actorId);
   };
 
-  const notices = present(schedule.cleanings.map(saveCleaning));
+  const changed = schedule.cleanings.filter((cleaning) => !same(loaded.cleanings.get(cleaning.id), cleaning));
+  const notices = changed.flatMap(saveCleaning);
   const next = nextState(loaded);
+  writes.push(
+    ...(await overtakeRows(
+      db,
+      changed.filter(({ id }) => loaded.cleanings.has(id)),
+    )),
+    ...relationWrites(db, loaded),
+    ...questionWrites(db, loaded, next.access),
+  );
   saveThread(state?.value.thread, next.thread, false);
 
   if (writes.length > 0 || !same(place.value, schedule.place) || !same(state?.value, next)) {

@@ -1,18 +1,20 @@
 import { randomUUID } from 'node:crypto';
-import type { Cleaning } from '@domain/cleaning';
-import { present } from '@domain/lists';
+import { NO_ACCESS } from '@domain/access';
+import { type Cleaning, managersOf, OPEN } from '@domain/cleaning';
+import { present, unique } from '@domain/lists';
 import type { Accommodation } from '@domain/place';
 import { LOOKBACK_DAYS, type Schedule } from '@domain/schedule';
 import { addDays, dayOf, type Instant } from '@domain/time';
-import { readable, readMany, readVersioned, table, type Versioned } from '../data/collections';
+import { read, readable, readVersioned, table, type Versioned } from '../data/collections';
 import type { ScheduleState } from '../data/schemas';
 import type { Services } from '../services';
+import { loadPeople, type People } from './people';
 
 export interface Extras {
-  /** Cleanings to include even if they are older than the schedule reaches. */
-  cleaningIds?: string[];
+  /** A cleaning to include even if it is closed and older than the schedule reaches. */
+  cleaningId?: string;
   /** A manager who may be asked although they hold no slot. */
-  managerId?: string;
+  managerId?: string | null;
 }
 
 export interface LoadedSchedule {
@@ -21,13 +23,14 @@ export interface LoadedSchedule {
   place: Versioned<Accommodation>;
   state: Versioned<ScheduleState> | undefined;
   cleanings: Map<string, Cleaning>;
+  relations: People['relations'];
   databaseNow: Instant;
 }
 
 export async function loadSchedule(
   { db, clock }: Services,
   accommodationId: string,
-  { cleaningIds = [], managerId }: Extras,
+  extras: Extras,
 ): Promise<LoadedSchedule | undefined> {
   // The state is read before the cleanings, so that its version vouches for them.
   const [place, state] = await Promise.all([
@@ -38,34 +41,53 @@ export async function loadSchedule(
 
   const now = clock.now();
   const today = dayOf(now);
-  const recent = await table(db, 'cleanings')
-    .where('accommodationId', '==', accommodationId)
-    .where('date', '>=', addDays(today, -LOOKBACK_DAYS))
-    .get();
-  const cleanings = new Map(readable(recent.docs).map(({ value }) => [value.id, value]));
-  const olderIds = cleaningIds.filter((id) => !cleanings.has(id));
-  for (const [id, { value }] of await readMany(db, 'cleanings', olderIds)) cleanings.set(id, value);
+  const [atPlace, from] = [
+    table(db, 'cleanings').where('accommodationId', '==', accommodationId),
+    addDays(today, -LOOKBACK_DAYS),
+  ];
+  const [recent, older] = await Promise.all([
+    atPlace.where('date', '>=', from).get(),
+    atPlace.where('status', 'in', OPEN).where('date', '<', from).get(),
+  ]);
+  const cleanings = new Map(readable([...recent.docs, ...older.docs]).map(({ value }) => [value.id, value]));
+  const extra =
+    extras.cleaningId &&
+    !cleanings.has(extras.cleaningId) &&
+    (await read(db, 'cleanings', extras.cleaningId));
+  if (extra) cleanings.set(extra.id, extra);
+
+  const copies = structuredClone([...cleanings.values()]);
+  for (const cleaning of copies.filter(({ status }) => status === 'requested')) {
+    cleaning.unreached ||=
+      state?.value.unreached.some(
+        ({ cleaningId, managerId }) => cleaningId === cleaning.id && managerId === cleaning.managerId,
+      ) ?? false;
+  }
 
   const { hostId, dedicatedManagerId, backupManagerId } = place.value;
-  const assignedIds = [...cleanings.values()].map((cleaning) => cleaning.managerId);
-  const users = await readMany(
-    db,
-    'users',
-    present([hostId, dedicatedManagerId, backupManagerId, managerId, ...assignedIds]),
+  const { teamIds = [], terms = { fees: {}, handovers: [] }, access = NO_ACCESS } = state?.value ?? {};
+  const managerIds = unique(
+    present([
+      dedicatedManagerId,
+      backupManagerId,
+      extras.managerId,
+      ...teamIds,
+      ...access.shownIds,
+      ...copies.flatMap(managersOf),
+    ]),
   );
-  const active = [...users.values()].map(({ value }) => value).filter((user) => !user.deletionRequestedAt);
+  const { relations, ...people } = await loadPeople(db, hostId, managerIds, copies, now);
 
   const schedule: Schedule = {
+    ...people,
     place: { ...place.value },
-    cleanings: structuredClone([...cleanings.values()]),
-    hostName: active.find((user) => user.id === hostId)?.displayName ?? null,
-    managerNames: new Map(
-      active.filter((user) => user.roles.includes('manager')).map((user) => [user.id, user.displayName]),
-    ),
+    cleanings: copies,
+    teamIds,
+    terms: structuredClone(terms),
     doubts: new Map(),
     now,
     today,
     newId: randomUUID,
   };
-  return { schedule, place, state, cleanings, databaseNow: recent.readTime.toMillis() };
+  return { schedule, place, state, cleanings, relations, databaseNow: recent.readTime.toMillis() };
 }

@@ -1,43 +1,63 @@
+import { isDeepStrictEqual } from 'node:util';
+import type { Query } from 'firebase-admin/firestore';
 import pMap from 'p-map';
-import { ROLES } from '@domain/account';
-import { OPEN } from '@domain/cleaning';
-import { groupBy } from '@domain/lists';
 import { type Accommodation, HOST_FIELDS } from '@domain/place';
 import type { Change } from '../data/change';
-import { each, readAll, table } from '../data/collections';
+import { pages, readAll, table } from '../data/collections';
 import { passOver } from '../data/unreadable';
 import { syncPlace } from '../feeds/syncFeed';
-import type { Services } from '../services';
+import type { Work } from '../services';
 import { changeSchedule } from './changeSchedule';
 
-export const EACH_PLACE = { concurrency: 16, stopOnError: false };
-
-/** Time-outs, the 17:00 last call and the turn of the day. */
-export async function assignDue(services: Services): Promise<void> {
-  const due = table(services.db, 'schedules').where('nextCheckAt', '<=', services.clock.now());
-  await pMap(each(due), ({ ref }) => changeSchedule(services, ref.id).catch(passOver), EACH_PLACE);
-}
-
-export async function followPlace(
-  services: Services,
-  { before, after }: Change<Accommodation>,
+/** Brings each place's schedule up to date. A fault at one holds up no other. */
+export async function refreshPlaces(
+  work: Work,
+  places: Iterable<{ id: string }> | AsyncIterable<{ id: string }>,
+  actorId?: string,
 ): Promise<void> {
-  if (!after || HOST_FIELDS.every((field) => before?.[field] === after[field])) return;
-  await changeSchedule(services, after.id);
-  if (before?.archived && !after.archived) await syncPlace(services, after.id);
+  await pMap(places, ({ id }) => changeSchedule(work, id, undefined, { actorId }).catch(passOver), {
+    concurrency: 16,
+    stopOnError: false,
+  });
 }
 
-/** Runs assignment wherever the user is host or manager of an open cleaning. */
-export async function assignAround(services: Services, userId: string): Promise<void> {
-  const open = table(services.db, 'cleanings').where('status', 'in', OPEN).orderBy('date');
-  const cleanings = await Promise.all(ROLES.map((role) => readAll(open.where(`${role}Id`, '==', userId))));
-  await pMap(
-    groupBy(cleanings.flat(), (cleaning) => cleaning.accommodationId),
-    ([accommodationId, group]) =>
-      changeSchedule(services, accommodationId, undefined, {
-        actorId: userId,
-        cleaningIds: group.map(({ id }) => id),
-      }),
-    EACH_PLACE,
+async function* snapshots(query: Query): AsyncGenerator<{ id: string }> {
+  for await (const page of pages(query)) yield* page;
+}
+
+/** Takes every step whose deadline has come. */
+export const assignDue = (work: Work): Promise<void> =>
+  refreshPlaces(work, snapshots(table(work.db, 'schedules').where('nextCheckAt', '<=', work.clock.now())));
+
+export async function followPlace(work: Work, { before, after }: Change<Accommodation>): Promise<void> {
+  if (!after || HOST_FIELDS.every((field) => isDeepStrictEqual(before?.[field], after[field]))) return;
+  const { id, hostId, saveId } = after;
+  if (before?.archived && !after.archived) await syncPlace(work, id);
+  if (!saveId || saveId === before?.saveId) return changeSchedule(work, id);
+
+  // The first place of a save acts for them all, so that each person gets one push.
+  if (saveId.startsWith(`${id}_`)) {
+    const together = await readAll(
+      table(work.db, 'accommodations').where('hostId', '==', hostId).where('saveId', '==', saveId),
+    );
+    await refreshPlaces(work, [after, ...together.filter((place) => place.id !== id)]);
+  }
+}
+
+/** Refreshes every schedule in which the user has a part. */
+export async function assignAround(work: Work, userId: string): Promise<void> {
+  const [places, schedules] = [table(work.db, 'accommodations'), table(work.db, 'schedules')];
+  const results = await Promise.all(
+    [
+      places.where('hostId', '==', userId),
+      ...['teamIds', 'managerIds', 'access.shownIds'].map((field) =>
+        schedules.where(field, 'array-contains', userId),
+      ),
+    ].map((query: Query) => query.select().get()),
+  );
+  await refreshPlaces(
+    work,
+    new Map(results.flatMap(({ docs }) => docs).map((doc) => [doc.id, doc])).values(),
+    userId,
   );
 }

@@ -1,26 +1,46 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import type { Cleaning } from '@domain/cleaning';
+import { type Cleaning, isOpen } from '@domain/cleaning';
 import { UploadBadge } from '@/components/run/UploadBadge';
 import { Card } from '@/components/ui/Card';
 import { IconLine } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/layout';
+import { Pill } from '@/components/ui/Pill';
 import { TitleLine } from '@/components/ui/TitleLine';
 import { useMember } from '@/hooks/useMember';
 import { t } from '@/i18n';
-import { nearDayText, placeText, regionText, windowText, won } from '@/i18n/format';
+import { nearDayText, placeText, recentText, regionText, windowText, won } from '@/i18n/format';
 import { StatusPill } from './StatusPill';
 
-function managerText({ managerName, status, unassignedReason }: Cleaning): string {
+export function managerText({
+  managerName,
+  secondName,
+  status,
+  unassignedReason,
+  onMyWayAt,
+  unreached,
+  closedByHost,
+}: Cleaning): string {
   if (unassignedReason) return t(`unassigned.${unassignedReason}`);
-  return managerName ?? t(status === 'done' ? 'common.deletedUser' : 'cleaning.noManager');
+  return [
+    managerName ?? t(status === 'done' && !closedByHost ? 'common.deletedUser' : 'cleaning.noManager'),
+    unreached && t('cleaning.unreached'),
+    status === 'accepted' && onMyWayAt && t('cleaning.onTheWay', { when: recentText(onMyWayAt) }),
+    secondName && t('cleaning.alsoAsked', { name: secondName }),
+  ]
+    .filter(Boolean)
+    .join(' · ');
 }
 
 export function CleaningSummary({ cleaning }: { cleaning: Cleaning }): ReactElement {
-  const { role } = useMember();
+  const { user, role } = useMember();
+  const { findings, secondId, secondFee } = cleaning;
   return (
     <Column gap="sm">
-      <TitleLine title={placeText(cleaning)} amount={won(cleaning.fee)} />
+      <TitleLine
+        title={placeText(cleaning)}
+        amount={won((secondId === user.id ? secondFee : null) ?? cleaning.fee)}
+      />
       <IconLine icon="calendar-outline" text={`${nearDayText(cleaning.date)} · ${windowText(cleaning)}`} />
       {role === 'host' ? (
         <IconLine icon="person-outline" text={managerText(cleaning)} />
@@ -32,6 +52,9 @@ export function CleaningSummary({ cleaning }: { cleaning: Cleaning }): ReactElem
       )}
       <Row wrap>
         <StatusPill cleaning={cleaning} />
+        {cleaning.guestArrives && isOpen(cleaning) && <Pill tone="warning" label={t('cleaning.sameDay')} />}
+        {findings?.missing.length ? <Pill tone="danger" label={t('cleaning.short')} /> : null}
+        {findings?.notDone.length ? <Pill tone="danger" label={t('cleaning.itemNotDone')} /> : null}
         <UploadBadge cleaningId={cleaning.id} />
       </Row>
     </Column>

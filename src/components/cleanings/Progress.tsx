@@ -11,7 +11,7 @@ import { space, themedStyles } from '@/theme';
 
 const STAGES = [
   { status: 'requested', icon: 'paper-plane-outline', time: 'requestedAt' },
-  { status: 'accepted', icon: 'thumbs-up-outline', time: null },
+  { status: 'accepted', icon: 'thumbs-up-outline', time: 'acceptedAt' },
   { status: 'in_progress', icon: 'sparkles-outline', time: 'startedAt' },
   { status: 'done', icon: 'flag-outline', time: 'finishedAt' },
 ] as const;
@@ -26,7 +26,7 @@ export function Progress({ cleaning }: { cleaning: Cleaning }): ReactElement {
       <Column gap="none">
         {STAGES.map(({ status, icon, time }, index) => {
           const reached = index <= current;
-          const at = reached && time ? cleaning[time] : null;
+          const at = reached ? cleaning[time] : null;
           return (
             <View key={status}>
               {index > 0 && <View style={[styles.line, reached && styles.passed]} />}

@@ -1,11 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { openSettings } from 'expo-linking';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import type { Cleaning } from '@domain/cleaning';
-import { inboxSource } from '@/api/notices';
+import { unreadSource } from '@/api/notices';
 import { StatusPill } from '@/components/cleanings/StatusPill';
-import { Banner } from '@/components/ui/Banner';
 import { IconButton } from '@/components/ui/Button';
 import { ConnectionBanner } from '@/components/ui/ConnectionBanner';
 import { IconLine } from '@/components/ui/Icon';
@@ -13,34 +11,33 @@ import { Column, Row } from '@/components/ui/layout';
 import { Inset } from '@/components/ui/Screen';
 import { Tap } from '@/components/ui/Tap';
 import { Text } from '@/components/ui/Text';
-import { usePush } from '@/features/push/registration';
-import { useAction } from '@/hooks/useAction';
-import { usePaged } from '@/hooks/useLive';
+import { useLive } from '@/hooks/useLive';
 import { useMember } from '@/hooks/useMember';
 import { useToday } from '@/hooks/useNow';
 import { t } from '@/i18n';
 import { dayText, nearDayText, placeText, windowText } from '@/i18n/format';
 import { radius, space, themedStyles } from '@/theme';
 import { Hero } from './Hero';
+import { PushBanner } from './PushBanner';
 
 function Bell(): ReactElement {
   const styles = useStyles();
   const navigation = useNavigation();
   const { user } = useMember();
-  const unread =
-    usePaged((max) => inboxSource(user.id, max)).data?.filter((row) => row.openedAt === null).length ?? 0;
+  const count = useLive(unreadSource(user.id)).data?.length ?? 0;
+  const unread = count > 9 ? '9+' : String(count);
   return (
     <View>
       <IconButton
         look="glass"
         icon="notifications-outline"
-        label={unread > 0 ? t('inbox.bell', { unread }) : t('inbox.title')}
+        label={count > 0 ? t('inbox.bell', { unread }) : t('inbox.title')}
         onPress={() => navigation.navigate('Inbox')}
       />
-      {unread > 0 && (
+      {count > 0 && (
         <View aria-hidden style={styles.count}>
           <Text variant="label" color="heroDeep" center>
-            {unread > 9 ? '9+' : unread}
+            {unread}
           </Text>
         </View>
       )}
@@ -82,8 +79,7 @@ export function HomeHeader({
   children: ReactNode;
 }): ReactElement {
   const { user, role } = useMember();
-  const denied = usePush((push) => push.denied);
-  const settings = useAction(openSettings);
+
   return (
     <>
       <Hero>
@@ -102,15 +98,7 @@ export function HomeHeader({
       </Hero>
       <Inset>
         <ConnectionBanner />
-        {denied && (
-          <Banner
-            tone="warning"
-            icon="notifications-off"
-            text={t('home.pushOff')}
-            detail={t('home.pushOffDetail')}
-            onPress={() => settings.run()}
-          />
-        )}
+        <PushBanner />
         {children}
       </Inset>
     </>

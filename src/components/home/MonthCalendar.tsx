@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Calendar, type DateData } from 'react-native-calendars';
 import type { Cleaning } from '@domain/cleaning';
+import { groupBy } from '@domain/lists';
 import { type Day, monthOf, weekdayNames } from '@domain/time';
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/layout';
@@ -15,7 +16,7 @@ import { radius, space, themedStyles } from '@/theme';
 
 interface DayProps {
   date?: DateData;
-  marking?: { marked?: boolean; selected?: boolean };
+  marking?: { dots?: unknown[]; selected?: boolean };
   onPress?(date?: DateData): void;
 }
 
@@ -24,18 +25,25 @@ function DayCell({ date, marking, onPress }: DayProps): ReactElement | null {
   const styles = useStyles();
   const today = useToday();
   if (!date) return null;
-  const { marked, selected } = marking ?? {};
+  const { dots = [], selected } = marking ?? {};
+  const marked = dots.length > 0;
   const name = dayText(date.dateString);
   return (
     <Tap
-      aria-label={marked ? t('home.dayWithCleanings', { day: name }) : name}
+      aria-label={marked ? `${name}, ${t('home.cleanings', { count: dots.length })}` : name}
       onPress={() => onPress?.(date)}
       style={[styles.day, date.dateString === today && styles.today, selected && styles.selected]}
     >
       <Text variant={marked ? 'strong' : 'body'} color={selected ? 'onPrimary' : 'text'}>
         {date.day}
       </Text>
-      {marked && <View style={[styles.dot, selected && styles.selectedDot]} />}
+      {marked && (
+        <View style={styles.count}>
+          <Text variant="label" color="heroDeep" center maxFontSizeMultiplier={1.15}>
+            {dots.length}
+          </Text>
+        </View>
+      )}
     </Tap>
   );
 }
@@ -64,7 +72,12 @@ interface Props {
 export function MonthCalendar({ day, cleanings, onChange }: Props): ReactElement {
   const styles = useStyles();
   const busy = cleanings.filter(({ status }) => status !== 'cancelled');
-  const marks = Object.fromEntries(busy.map(({ date }) => [date, { marked: true }]));
+  const marks = Object.fromEntries(
+    [...groupBy(busy, ({ date }) => date)].map(([date, ofDay]) => [
+      date,
+      { dots: ofDay.map(({ id }) => ({ key: id, color: '' })) },
+    ]),
+  );
   return (
     <Card style={styles.card}>
       <MonthPicker month={monthOf(day)} onChange={(month) => onChange(`${month}-01`)} />
@@ -90,13 +103,12 @@ const useStyles = themedStyles((colors) => ({
   day: { alignItems: 'center', borderRadius: radius.full, borderWidth: 3, borderColor: colors.surface },
   today: { backgroundColor: colors.primaryTint },
   selected: { backgroundColor: colors.primary },
-  dot: {
+  count: {
     position: 'absolute',
-    bottom: space.xs,
-    width: 5,
-    height: 5,
+    top: -4,
+    right: -4,
+    minWidth: 18,
     borderRadius: radius.full,
-    backgroundColor: colors.primary,
+    backgroundColor: colors.accent,
   },
-  selectedDot: { backgroundColor: colors.onPrimary },
 }));

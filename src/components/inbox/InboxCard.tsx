@@ -1,81 +1,73 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import type { InboxRow, NoticeKind } from '@domain/notices/outbox';
-import { wordNotice } from '@domain/notices/wording';
+import { isAlert, isParting, type NoticeKind } from '@domain/notices/kinds';
+import type { InboxRow } from '@domain/notices/outbox';
+import { targetOf } from '@domain/notices/subject';
+import { isUnsettledReminder, wordNotice } from '@domain/notices/wording';
 import { timeOf } from '@domain/time';
-import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { IconDisc, type IconName } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/layout';
 import { Tap } from '@/components/ui/Tap';
 import { Text } from '@/components/ui/Text';
+import { UnreadDot } from '@/components/ui/UnreadDot';
 import { useOpenNotice } from '@/features/push/useOpenNotice';
-import { useToday } from '@/hooks/useNow';
-import { language, t } from '@/i18n';
-import { radius, space, themedStyles, type Tone } from '@/theme';
+import { useNow } from '@/hooks/useNow';
+import { language } from '@/i18n';
+import { space, themedStyles, type Tone } from '@/theme';
 
-const LOOKS: Record<NoticeKind, { name: IconName; tone: Tone }> = {
-  day_before: { name: 'alarm-outline', tone: 'primary' },
-  day_of: { name: 'sunny-outline', tone: 'primary' },
-  request: { name: 'paper-plane-outline', tone: 'warning' },
-  short_notice: { name: 'flash-outline', tone: 'warning' },
-  unassigned: { name: 'alert-circle-outline', tone: 'danger' },
-  moved: { name: 'calendar-outline', tone: 'warning' },
-  cancelled: { name: 'close-circle-outline', tone: 'danger' },
-  taken_off: { name: 'swap-horizontal', tone: 'neutral' },
-  started: { name: 'sparkles-outline', tone: 'primary' },
-  finished: { name: 'checkmark-done', tone: 'success' },
-  chosen: { name: 'ribbon-outline', tone: 'success' },
+const LOOKS: Partial<Record<NoticeKind, [IconName, Tone]>> = {
+  day_before: ['alarm-outline', 'primary'],
+  day_of: ['sunny-outline', 'primary'],
+  request: ['paper-plane-outline', 'warning'],
+  nudge: ['walk-outline', 'danger'],
+  short_notice: ['flash-outline', 'warning'],
+  moved: ['calendar-outline', 'warning'],
+  window_changed: ['time-outline', 'warning'],
+  note_changed: ['document-text-outline', 'warning'],
+  cancelled: ['close-circle-outline', 'danger'],
+  replaced: ['hand-left-outline', 'danger'],
+  covered: ['shield-checkmark-outline', 'success'],
+  started: ['sparkles-outline', 'primary'],
+  finished: ['checkmark-done', 'success'],
+  marked_done: ['checkmark-done', 'success'],
+  run_taken: ['checkmark-done', 'success'],
+  run_offered: ['help-circle-outline', 'warning'],
+  hidden_checkout: ['help-circle-outline', 'warning'],
+  calendar_down: ['sync', 'danger'],
+  manager_stopped: ['person-remove-outline', 'danger'],
+  applied: ['briefcase-outline', 'primary'],
+  chosen: ['ribbon-outline', 'success'],
 };
 
-/** Offers a cleaning for the checkout that sync could not be sure of. */
-export function DoubtButton({ row: { subject, userId } }: { row: InboxRow }): ReactElement | null {
-  const navigation = useNavigation();
-  const { doubt, cleaning, movedFrom, hostId } = subject;
-  if (!doubt || !cleaning || userId !== hostId) return null;
-  const prefill = { accommodationId: cleaning.accommodationId, date: movedFrom ?? cleaning.date };
-  return (
-    <Button
-      look="soft"
-      icon="add"
-      label={t('cleaning.add')}
-      onPress={() => navigation.navigate('AddCleaning', prefill)}
-    />
-  );
+function lookOf(row: InboxRow): [IconName, Tone] {
+  const { kind, subject } = row;
+  if (isAlert(kind)) return ['alert-circle', 'danger'];
+  if (isUnsettledReminder(row, subject) || (subject.type === 'cleaning' && subject.findings))
+    return ['warning', 'danger'];
+  return LOOKS[kind] ?? [isParting(kind) ? 'swap-horizontal' : 'information-circle-outline', 'neutral'];
 }
 
 export function InboxCard({ row }: { row: InboxRow }): ReactElement {
   const styles = useStyles();
   const open = useOpenNotice();
-  const { title, body } = wordNotice(row, row.subject, language(), useToday());
-  const unread = row.openedAt === null;
+  const { id: inboxId, userId, role, subject, overtaken } = row;
+  const { title, body } = wordNotice(row, subject, language(), useNow(), { overtaken });
+  const [icon, tone] = lookOf(row);
+  const unread = row.openedAt === null && !overtaken;
   return (
     <Card style={unread && styles.unread}>
-      <Tap
-        onPress={() =>
-          open(
-            {
-              userId: row.userId,
-              role: row.role,
-              inboxId: row.id,
-              cleaningId: row.subject.cleaning?.id ?? null,
-            },
-            unread,
-          )
-        }
-      >
+      <Tap onPress={() => open({ userId, role, inboxId, ...targetOf(subject) }, unread)}>
         <Row top gap="md">
-          <IconDisc {...LOOKS[row.kind]} />
+          <IconDisc name={icon} tone={overtaken ? 'neutral' : tone} />
           <Column gap="xs" fill>
             <Row>
-              <Text variant="strong" fill>
+              <Text variant="strong" color={overtaken ? 'muted' : 'text'} fill>
                 {title}
               </Text>
               <Text variant="small" color="muted">
                 {timeOf(row.createdAt)}
               </Text>
-              {unread && <View role="img" aria-label={t('inbox.unread')} style={styles.dot} />}
+              {unread && <UnreadDot />}
             </Row>
             <Text variant="small" color="muted">
               {body}
@@ -83,12 +75,10 @@ export function InboxCard({ row }: { row: InboxRow }): ReactElement {
           </Column>
         </Row>
       </Tap>
-      <DoubtButton row={row} />
     </Card>
   );
 }
 
 const useStyles = themedStyles((colors) => ({
   unread: { borderLeftWidth: space.xs, borderLeftColor: colors.primary },
-  dot: { width: space.sm, height: space.sm, borderRadius: radius.full, backgroundColor: colors.primary },
 }));

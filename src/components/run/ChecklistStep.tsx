@@ -5,16 +5,16 @@ import type { ChecklistLine } from '@domain/place';
 import { type Answer, answerForm } from '@domain/run';
 import { Submit } from '@/components/form/Submit';
 import { TextField } from '@/components/form/TextField';
+import { Blank } from '@/components/ui/Blank';
 import { IconButton } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { Blank } from '@/components/ui/Blank';
+import { Heading } from '@/components/ui/Heading';
 import { Column, Row } from '@/components/ui/layout';
 import { List } from '@/components/ui/List';
 import { Option } from '@/components/ui/Option';
 import { Body } from '@/components/ui/Screen';
 import { Sheet } from '@/components/ui/Sheet';
 import { Tap } from '@/components/ui/Tap';
-import { Text } from '@/components/ui/Text';
 import type { RunInHand } from '@/features/run/useRun';
 import { useSubmitForm } from '@/hooks/useSubmitForm';
 import { t } from '@/i18n';
@@ -94,11 +94,7 @@ export function ChecklistStep({ run, take }: Pick<RunInHand, 'run' | 'take'>): R
       >
         {(line, previous) => (
           <Column gap="sm">
-            {line.zone !== previous?.zone && (
-              <Text role="heading" aria-level={2} variant="heading">
-                {line.zone}
-              </Text>
-            )}
+            {line.zone !== previous?.zone && <Heading text={line.zone} />}
             <Item line={line} answer={run.answers[line.id]} take={take} onNote={setNoting} />
           </Column>
         )}

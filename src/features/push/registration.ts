@@ -1,20 +1,20 @@
 import { AppState } from 'react-native';
 import { create } from 'zustand';
+import type { Device } from '@domain/account';
 import type { PushToken } from '@domain/ports';
-import { withinPatience } from '@/api/firestore';
-import { registerPushToken, releasePushToken } from '@/api/notices';
+import { registerPushToken, releasePushToken } from '@/api/devices';
 import { services, type Stop } from '@/config/services';
 import { language } from '@/i18n';
 import { backoff } from '@/store/live';
 import { useSession } from '@/store/session';
+import { deviceMemory, recall } from './deviceMemory';
+import { finishLeaving } from './leaving';
 
-interface PushState {
-  denied: boolean;
-  /** This phone's token, once it is known. */
-  device: PushToken | null;
-}
+/** What the phone's own settings keep from showing. */
+export const usePush = create(() => ({ denied: false, channelOff: false }));
 
-export const usePush = create<PushState>(() => ({ denied: false, device: null }));
+const storedDevice = (token: string | null): Device | undefined =>
+  Object.values(useSession.getState().member?.user.devices ?? {}).find((device) => device.token === token);
 
 /** Asks for permission, then keeps this phone's token stored for the user. */
 export function keepPushRegistered(userId: string): Stop {
@@ -26,19 +26,23 @@ export function keepPushRegistered(userId: string): Stop {
 
   async function store(device: PushToken | null): Promise<void> {
     if (stopped || !device) return;
-    usePush.setState({ device });
-    const isStored = stored === device.token && useSession.getState().member?.user.pushToken === device.token;
+    const { token: former } = deviceMemory.getState();
+    if (former !== device.token && former && storedDevice(former)) await releasePushToken({ token: former });
+    deviceMemory.setState({ token: device.token });
+    const isStored = stored === device.token && storedDevice(stored);
     if (!isStored) await registerPushToken({ ...device, language: language() });
     stored = device.token;
   }
 
   async function refresh(permission: Promise<boolean>): Promise<void> {
     const allowed = await permission;
-    usePush.setState({ denied: !allowed });
+    usePush.setState({ denied: !allowed, channelOff: await push.hasChannelOff() });
+    // Done any later, the last sign-out would take the new token with it.
+    await finishLeaving();
     if (allowed) return store(await push.register(userId));
     // A push to a phone that shows none must read "no device", not "sent".
-    const device = useSession.getState().member?.user.pushToken ? await push.register(userId) : null;
-    if (device && !stopped) await releasePushToken(device);
+    const device = storedDevice((await recall()).token);
+    if (device && !stopped) await releasePushToken({ token: device.token });
   }
 
   function persist(attempt: Promise<void>): void {
@@ -54,8 +58,8 @@ export function keepPushRegistered(userId: string): Stop {
   persist(refresh(push.ensurePermission()));
   // The phone also reports here the token that `refresh` has just asked for.
   const stopRotation = push.onTokenChange((reported) => {
-    const { denied, device } = usePush.getState();
-    if (!denied && device && device.token !== reported.token) persist(store(reported));
+    const { token } = deviceMemory.getState();
+    if (!usePush.getState().denied && token && token !== reported.token) persist(store(reported));
   });
   // The user may be back from changing the permission in the phone's settings.
   const foreground = AppState.addEventListener(
@@ -69,14 +73,4 @@ export function keepPushRegistered(userId: string): Stop {
     stopRotation();
     foreground.remove();
   };
-}
-
-/** Sign-out goes ahead even if the server cannot be told: the device unregisters, so its stored token leads nowhere. */
-export async function releasePush(): Promise<void> {
-  const { device } = usePush.getState();
-  usePush.setState({ device: null, denied: false });
-  await Promise.allSettled([
-    device && useSession.getState().member && withinPatience(releasePushToken(device)),
-    withinPatience(services().push.unregister()),
-  ]);
 }

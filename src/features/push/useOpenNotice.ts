@@ -1,9 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
-import { z } from 'zod';
-import { ROLES } from '@domain/account';
-import { id } from '@domain/fields';
-import type { PushLink } from '@domain/ports';
+import { pushLink, type PushLink } from '@domain/ports';
 import { markOpened } from '@/api/notices';
 import { services } from '@/config/services';
 import { useMember } from '@/hooks/useMember';
@@ -13,21 +10,21 @@ import { switchRole } from '@/store/session';
 export function useOpenNotice(): (link: PushLink, unread?: boolean) => void {
   const navigation = useNavigation();
   const { user } = useMember();
-  return ({ userId, role, inboxId, cleaningId }, unread = true) => {
+  return (
+    { userId, role, inboxId, cleaningId, date, threadId, accommodationId, postingId },
+    unread = true,
+  ) => {
     if (userId !== user.id) return;
-    if (unread) markOpened(inboxId);
+    if (unread && inboxId) markOpened(inboxId);
     if (user.roles.includes(role)) switchRole(role);
     if (cleaningId) navigation.navigate('Cleaning', { cleaningId, inboxId });
+    else if (date) navigation.navigate('Day', { date });
+    else if (threadId) navigation.navigate('ChatRoom', { threadId });
+    else if (accommodationId) navigation.navigate('Place', { accommodationId });
+    else if (postingId && role === 'host') navigation.navigate('Posting', { postingId });
     else navigation.navigate('Inbox');
   };
 }
-
-const pushLink = z.object({
-  userId: id,
-  role: z.enum(ROLES),
-  inboxId: z.string().regex(/^[\w-]+$/),
-  cleaningId: id.nullable().default(null),
-});
 
 export function usePushTaps(): void {
   const open = useOpenNotice();

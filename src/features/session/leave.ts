@@ -1,13 +1,13 @@
 import { endAuth } from '@/api/auth';
 import { requestDeletion } from '@/api/users';
 import { eraseQueue, useQueue } from '@/features/offline/queue';
-import { releasePush } from '@/features/push/registration';
+import { releasePush } from '@/features/push/leaving';
 import { t } from '@/i18n';
 import { confirm, toast } from '@/store/prompts';
 import { currentUser } from '@/store/session';
 
 async function leavePhone(userId: string): Promise<void> {
-  await releasePush();
+  await releasePush(userId);
   await endAuth();
   await eraseQueue(userId);
 }

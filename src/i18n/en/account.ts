@@ -50,14 +50,17 @@ export const account = {
     switch: {
       day_before: 'Day-before reminder',
       day_of: 'Day-of reminder',
-      other: 'Other notices',
+      other: 'Starts and finishes',
+      chat: 'Chat',
     },
     switchDetail: {
       day_before: 'At 18:00, Seoul time',
-      day_of: 'At 08:00, Seoul time',
-      other: 'Requests, changes, progress',
+      day_of: 'At 08:00, or earlier for an early window',
+      other: 'Silent unless there is something to check',
+      chat: 'Who wrote, never what',
     },
-    mutedHelp: 'A switch mutes the push. The notice still reaches your inbox.',
+    mutedHelp:
+      'Requests, changes, cancellations and alerts are always pushed. From 22:00 to 07:00 pushes are silent, unless a cleaning starts before 09:00.',
     signOut: 'Sign out',
     signOutAnyway: 'Sign out and lose it',
     unsentTitle: 'Some work has not been sent',
@@ -69,5 +72,27 @@ export const account = {
       'Your profile is hidden at once, and your future cleanings are cancelled or passed on. Your data is removed within 30 days; shared reports stay without your name. This cannot be undone.',
     deleteAction: 'Delete my account',
     deleted: 'Your account will be deleted',
+    test: 'Send a test notification',
+    tested: {
+      sent: 'Sent. It should show in a moment.',
+      dead_token: 'This phone is not set up for notifications. Check that they are allowed.',
+      failed: 'The notification could not be sent.',
+      outage: 'Notifications cannot be sent just now. Try again later.',
+      unanswered: 'It is not known whether it was sent.',
+    },
+    daysOff: 'Weekly days off',
+    daysOffHelp:
+      'Cleanings on these days go straight to the backup. Those that you have accepted stay yours.',
+  },
+  hosts: {
+    title: 'My hosts',
+    empty: 'No hosts yet',
+    emptyBody: 'A host shows here once they pick you for a place or a cleaning.',
+    stop: 'Stop working with this host',
+    stopTitle: 'Stop working with {{name}}?',
+    stopBody:
+      'You leave their places, open cleanings and chats, and they are told. They cannot pick you until you undo this. Your earnings stay.',
+    stopped: 'Stopped',
+    undo: 'Let them pick me again',
   },
 };

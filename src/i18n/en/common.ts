@@ -95,7 +95,6 @@ export const common = {
     moved: 'This cleaning was moved to another date.',
     reassigned: 'This cleaning is no longer assigned to you.',
     request_expired: 'The 12 hours to answer have passed.',
-    already_accepted: 'You already accepted it. Ask the host to reassign it.',
     already_started: 'This cleaning has already started.',
     not_accepted: 'This cleaning has to be accepted first.',
     not_started: 'This cleaning has not started.',
@@ -114,5 +113,9 @@ export const common = {
     photo_too_large: 'That photo is too large. Choose one under 40 MB.',
     posting_closed: 'This posting is no longer open.',
     upgrading: 'Danjang is being upgraded. Try again in a few minutes.',
+    too_far_ahead: 'Choose a date within two years.',
+    too_many_cleanings: 'A place takes at most 400 coming cleanings added by hand.',
+    follows_stay: 'This cleaning follows its booking. Change the checkout on the platform.',
+    no_backup: 'This place has no other manager who is free that day. Reassign it instead.',
   },
 };

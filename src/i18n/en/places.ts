@@ -108,5 +108,6 @@ export const places = {
       'Managers see this once they accept a cleaning here. One with no cleaning ahead never sees a later change.',
     endedTitle: 'Your access has ended',
     endedBody: 'You will see it again when you accept a cleaning here.',
+    wayIn: 'Getting in',
   },
 };

@@ -66,6 +66,8 @@ export const work = {
     noPhoto: 'No photo',
     shortages: 'Supply shortages',
     noShortages: 'Nothing is missing.',
+    markedDone: 'Marked done by the host, {{when}}',
+    credited: '{{name}} is credited.',
   },
   chat: {
     empty: 'No chats yet',

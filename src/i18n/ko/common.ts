@@ -96,7 +96,6 @@ export const common: typeof english = {
     moved: '청소 날짜가 바뀌었어요.',
     reassigned: '더 이상 내게 배정된 청소가 아니에요.',
     request_expired: '응답할 수 있는 12시간이 지났어요.',
-    already_accepted: '이미 수락했어요. 호스트에게 변경을 요청해 주세요.',
     already_started: '이미 시작한 청소예요.',
     not_accepted: '먼저 청소를 수락해야 해요.',
     not_started: '아직 시작하지 않은 청소예요.',
@@ -115,5 +114,9 @@ export const common: typeof english = {
     photo_too_large: '사진이 너무 커요. 40MB 이하로 선택해 주세요.',
     posting_closed: '이미 마감된 공고예요.',
     upgrading: '서비스를 업데이트하고 있어요. 잠시 후 다시 시도해 주세요.',
+    too_far_ahead: '2년 이내의 날짜를 선택해 주세요.',
+    too_many_cleanings: '직접 추가하는 청소는 숙소마다 400건까지예요.',
+    follows_stay: '예약에 따라 잡힌 청소예요. 예약 플랫폼에서 체크아웃 날짜를 바꿔 주세요.',
+    no_backup: '그날 가능한 다른 매니저가 없어요. 매니저를 변경해 주세요.',
   },
 };

@@ -106,5 +106,6 @@ export const places: typeof english = {
     whoSees: '청소를 수락한 매니저만 볼 수 있어요. 예정된 청소가 없는 매니저는 바뀐 내용을 볼 수 없어요.',
     endedTitle: '열람 기간이 끝났어요',
     endedBody: '이 숙소의 청소를 수락하면 다시 볼 수 있어요.',
+    wayIn: '출입 안내',
   },
 };

@@ -68,6 +68,8 @@ export const work: typeof english = {
     noPhoto: '사진 없음',
     shortages: '부족한 비품',
     noShortages: '부족한 비품이 없어요.',
+    markedDone: '호스트가 {{when}}에 완료 처리했어요',
+    credited: '{{name}} 님의 정산에 포함돼요.',
   },
   chat: {
     empty: '아직 채팅이 없어요',

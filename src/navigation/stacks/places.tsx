@@ -6,6 +6,10 @@ import { Stack } from './Stack';
 export const placesScreens: ReactElement = (
   <Stack.Group>
     <Stack.Screen name="PlaceEditor" component={PlaceEditorScreen} />
-    <Stack.Screen name="Place" component={PlaceScreen} />
+    <Stack.Screen
+      name="Place"
+      component={PlaceScreen}
+      getId={({ params }) => `${params.accommodationId} ${params.tab}`}
+    />
   </Stack.Group>
 );

@@ -1,28 +1,28 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
-import { isOpen } from '@domain/cleaning';
-import type { Accommodation } from '@domain/place';
+import { isOpen, isOverdue } from '@domain/cleaning';
+import { addDays } from '@domain/time';
 import { pastSource, upcomingSource } from '@/api/cleanings';
 import { placesSource } from '@/api/places';
-import { CleaningCard } from '@/components/cleanings/CleaningCard';
+import { CleaningList } from '@/components/cleanings/CleaningList';
 import { HeroPage } from '@/components/home/Hero';
 import { HomeHeader } from '@/components/home/HomeHeader';
-import { HostBanners } from '@/components/home/HostBanners';
+import { HostAttention } from '@/components/home/HostAttention';
 import { NoPlaces } from '@/components/places/NoPlaces';
-import { IconButton } from '@/components/ui/Button';
 import { Blank } from '@/components/ui/Blank';
+import { IconButton } from '@/components/ui/Button';
 import { Column, Row } from '@/components/ui/layout';
-import { List } from '@/components/ui/List';
 import { Placeholder } from '@/components/ui/Loaded';
 import { Segments } from '@/components/ui/Segments';
 import { useLive, usePaged } from '@/hooks/useLive';
 import { useMember } from '@/hooks/useMember';
-import { useToday } from '@/hooks/useNow';
+import { useNow, useToday } from '@/hooks/useNow';
 import { t } from '@/i18n';
 
 const VIEWS = ['upcoming', 'past'] as const;
 
-function NothingUpcoming({ places }: { places: Accommodation[] | undefined }): ReactElement {
+function NothingUpcoming(): ReactElement {
+  const places = useLive(placesSource(useMember().user.id)).data;
   const navigation = useNavigation();
   if (!places) return <Placeholder />;
   const active = places.filter((place) => !place.archived);
@@ -47,15 +47,19 @@ export function HostHomeScreen(): ReactElement {
   const { user } = useMember();
   const today = useToday();
   const [view, setView] = useState<(typeof VIEWS)[number]>('upcoming');
-  const places = useLive(placesSource(user.id)).data;
-  const next = usePaged((max) => upcomingSource('host', user.id, today, max)).data?.find(isOpen);
+  const upcoming = usePaged((max) => upcomingSource('host', user.id, today, max)).data;
+  const now = useNow();
+  const next = upcoming?.find((cleaning) => isOpen(cleaning) && !isOverdue(cleaning, now));
+  const hasWork = upcoming?.length
+    ? upcoming.some(({ date, status }) => date <= addDays(today, 1) && status !== 'cancelled')
+    : undefined;
   const shown = usePaged((max) =>
     view === 'past' ? pastSource(user.id, today, max) : upcomingSource('host', user.id, today, max),
   );
 
   const header = (
-    <HomeHeader next={next}>
-      {places && <HostBanners places={places} />}
+    <HomeHeader next={next?.trouble ? undefined : next}>
+      <HostAttention hasWork={hasWork} />
       <Row>
         <Column fill>
           <Segments values={VIEWS} value={view} onChange={setView} labelOf={(each) => t(`home.${each}`)} />
@@ -73,14 +77,12 @@ export function HostHomeScreen(): ReactElement {
     view === 'past' ? (
       <Blank icon="time-outline" title={t('home.noPast')} body={t('home.noPastBody')} />
     ) : (
-      <NothingUpcoming places={places} />
+      <NothingUpcoming />
     );
 
   return (
     <HeroPage>
-      <List live={shown} header={header} empty={empty}>
-        {(cleaning) => <CleaningCard cleaning={cleaning} />}
-      </List>
+      <CleaningList live={shown} header={header} empty={empty} latestFirst={view === 'past'} />
     </HeroPage>
   );
 }

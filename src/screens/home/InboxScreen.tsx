@@ -1,14 +1,15 @@
 import type { ReactElement } from 'react';
 import { dayOf } from '@domain/time';
-import { inboxSource, markOpened } from '@/api/notices';
+import { inboxSource, readInbox, unreadSource } from '@/api/notices';
 import { InboxCard } from '@/components/inbox/InboxCard';
 import { Blank } from '@/components/ui/Blank';
 import { Button } from '@/components/ui/Button';
+import { Heading } from '@/components/ui/Heading';
 import { Column } from '@/components/ui/layout';
 import { List } from '@/components/ui/List';
 import { Screen } from '@/components/ui/Screen';
-import { Text } from '@/components/ui/Text';
-import { usePaged } from '@/hooks/useLive';
+import { useAction } from '@/hooks/useAction';
+import { useLive, usePaged } from '@/hooks/useLive';
 import { useMember } from '@/hooks/useMember';
 import { t } from '@/i18n';
 import { nearDayText } from '@/i18n/format';
@@ -16,13 +17,10 @@ import { nearDayText } from '@/i18n/format';
 export function InboxScreen(): ReactElement {
   const { user } = useMember();
   const rows = usePaged((max) => inboxSource(user.id, max));
-  const unread = rows.data?.filter(({ openedAt }) => openedAt === null) ?? [];
-  const readAll = unread.length > 0 && (
-    <Button
-      look="plain"
-      label={t('inbox.readAll')}
-      onPress={() => unread.forEach(({ id }) => markOpened(id))}
-    />
+  const hasUnread = Boolean(useLive(unreadSource(user.id)).data?.length);
+  const markAll = useAction(() => readInbox({}));
+  const readAll = hasUnread && (
+    <Button look="plain" label={t('inbox.readAll')} busy={markAll.busy} onPress={markAll.run} />
   );
   return (
     <Screen title={t('inbox.title')} actions={readAll}>
@@ -33,9 +31,7 @@ export function InboxScreen(): ReactElement {
         {(row, previous) => (
           <Column gap="sm">
             {(!previous || dayOf(previous.createdAt) !== dayOf(row.createdAt)) && (
-              <Text role="heading" aria-level={2} variant="label" color="muted">
-                {nearDayText(dayOf(row.createdAt))}
-              </Text>
+              <Heading minor text={nearDayText(dayOf(row.createdAt))} />
             )}
             <InboxCard row={row} />
           </Column>

@@ -1,39 +1,26 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
-import { type Cleaning, isOverdue, isConfirmed } from '@domain/cleaning';
+import { byUrgency, isConfirmed, isOverdue } from '@domain/cleaning';
+import { uniqueById } from '@domain/lists';
 import { type Day, monthOf } from '@domain/time';
-import { managerMonthSource, managerOpenSource, upcomingSource } from '@/api/cleanings';
-import { AnswerButtons } from '@/components/cleanings/AnswerButtons';
-import { CleaningCard, CleaningSummary } from '@/components/cleanings/CleaningCard';
+import { managerMonthSource, managerOpenSource, offeredSource, upcomingSource } from '@/api/cleanings';
+import { CleaningList } from '@/components/cleanings/CleaningList';
 import { HeroPage } from '@/components/home/Hero';
 import { HomeHeader } from '@/components/home/HomeHeader';
+import { ManagerAttention } from '@/components/home/ManagerAttention';
 import { MonthCalendar } from '@/components/home/MonthCalendar';
-import { InterruptedBanners } from '@/components/run/InterruptedBanners';
-import { Card } from '@/components/ui/Card';
 import { Blank } from '@/components/ui/Blank';
-import { List } from '@/components/ui/List';
+import { Heading } from '@/components/ui/Heading';
 import { Segments } from '@/components/ui/Segments';
-import { Tap } from '@/components/ui/Tap';
 import { Text } from '@/components/ui/Text';
+import { useQueue } from '@/features/offline/queue';
 import { useLive, usePaged } from '@/hooks/useLive';
 import { useMember } from '@/hooks/useMember';
-import { useToday } from '@/hooks/useNow';
+import { useNow, useToday } from '@/hooks/useNow';
 import { t } from '@/i18n';
-import { dayText, placeText } from '@/i18n/format';
+import { dayText } from '@/i18n/format';
 
 const VIEWS = ['calendar', 'list'] as const;
-
-function RequestCard({ cleaning }: { cleaning: Cleaning }): ReactElement {
-  const navigation = useNavigation();
-  return (
-    <Card label={t('home.requestFor', { name: placeText(cleaning), day: dayText(cleaning.date) })}>
-      <Tap onPress={() => navigation.navigate('Cleaning', { cleaningId: cleaning.id })}>
-        <CleaningSummary cleaning={cleaning} />
-      </Tap>
-      <AnswerButtons cleaning={cleaning} />
-    </Card>
-  );
-}
 
 export function ManagerHomeScreen(): ReactElement {
   const navigation = useNavigation();
@@ -47,33 +34,31 @@ export function ManagerHomeScreen(): ReactElement {
   const open = useLive(managerOpenSource(user.id)).data ?? [];
   const upcoming = usePaged((max) => upcomingSource('manager', user.id, today, max));
   const month = useLive(isCalendar ? managerMonthSource(user.id, monthOf(day)) : null);
-  const requests = open.filter(({ status }) => status === 'requested');
-  const underway = open.filter(isConfirmed);
+  const second = useLive(offeredSource('secondId', user.id)).data ?? [];
+  const expected = useLive(offeredSource('expectedId', user.id)).data ?? [];
+  const now = useNow();
+  const unsentFinishes = useQueue((queue) => queue.items).flatMap((item) =>
+    item.type === 'step' && item.step.action.type === 'finish' ? item.cleaningId : [],
+  );
+  const next = open
+    .filter(
+      (cleaning) =>
+        isConfirmed(cleaning) && !isOverdue(cleaning, now) && !unsentFinishes.includes(cleaning.id),
+    )
+    .sort(byUrgency)[0];
 
-  // Open cleanings are kept on the phone, so they stand in until the server answers.
+  // Open cleanings are kept on the phone, so they show before the server answers.
   const listed = isCalendar ? month : upcoming;
-  const known = listed.data ?? (underway.length > 0 ? open : undefined);
+  const known =
+    listed.data || open.length > 0
+      ? uniqueById([...expected, ...second, ...open, ...(listed.data ?? [])])
+      : undefined;
   const shown = known?.filter(({ date }) => (isCalendar ? date === day : date >= today));
 
   const header = (
-    <HomeHeader next={underway.find((cleaning) => !isOverdue(cleaning, today))}>
-      <InterruptedBanners />
-      {underway
-        .filter((cleaning) => isOverdue(cleaning, today))
-        .map((cleaning) => (
-          <CleaningCard key={cleaning.id} cleaning={cleaning} />
-        ))}
-      {requests.length > 0 && (
-        <Text role="heading" aria-level={2} variant="heading">
-          {t('home.requests')}
-        </Text>
-      )}
-      {requests.map((cleaning) => (
-        <RequestCard key={cleaning.id} cleaning={cleaning} />
-      ))}
-      <Text role="heading" aria-level={2} variant="heading">
-        {t('home.schedule')}
-      </Text>
+    <HomeHeader next={next}>
+      <ManagerAttention open={uniqueById([...second, ...open])} />
+      <Heading text={t('home.schedule')} />
       <Segments values={VIEWS} value={view} onChange={setView} labelOf={(each) => t(`home.${each}`)} />
       {isCalendar && <MonthCalendar day={day} cleanings={known ?? []} onChange={setPicked} />}
     </HomeHeader>
@@ -92,9 +77,7 @@ export function ManagerHomeScreen(): ReactElement {
 
   return (
     <HeroPage>
-      <List live={{ ...listed, data: shown }} header={header} empty={empty}>
-        {(cleaning) => <CleaningCard cleaning={cleaning} />}
-      </List>
+      <CleaningList byDay live={{ ...listed, data: shown }} header={header} empty={empty} />
     </HeroPage>
   );
 }

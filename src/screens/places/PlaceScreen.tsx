@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { unique } from '@domain/lists';
 import type { Accommodation } from '@domain/place';
-import { placesSource, setArchived } from '@/api/places';
+import { placeSource, setArchived } from '@/api/places';
 import { AccessTab } from '@/components/places/AccessTab';
 import { BookingLinkTab } from '@/components/places/BookingLinkTab';
 import { ChecklistTab } from '@/components/places/ChecklistTab';
@@ -15,7 +15,6 @@ import { Inset, Screen } from '@/components/ui/Screen';
 import { Segments } from '@/components/ui/Segments';
 import { useAction } from '@/hooks/useAction';
 import { useLive } from '@/hooks/useLive';
-import { useMember } from '@/hooks/useMember';
 import { t } from '@/i18n';
 import { regionText, won } from '@/i18n/format';
 import type { ScreenProps } from '@/navigation/routes';
@@ -31,8 +30,8 @@ const TABS = {
 type TabName = keyof typeof TABS;
 const TAB_NAMES = Object.keys(TABS) as TabName[];
 
-function PlaceTabs({ place }: { place: Accommodation }): ReactElement {
-  const [current, setCurrent] = useState<TabName>('link');
+function PlaceTabs({ place, first }: { place: Accommodation; first: TabName }): ReactElement {
+  const [current, setCurrent] = useState(first);
   // A tab stays mounted once it has been opened, so that what was typed in it waits there.
   const [opened, setOpened] = useState([current]);
   const open = (name: TabName): void => {
@@ -62,9 +61,9 @@ function PlaceTabs({ place }: { place: Accommodation }): ReactElement {
 }
 
 export function PlaceScreen({ route, navigation }: ScreenProps<'Place'>): ReactElement {
-  const { accommodationId } = route.params;
-  const places = useLive(placesSource(useMember().user.id));
-  const place = places.data && (places.data.find(({ id }) => id === accommodationId) ?? null);
+  const { accommodationId, tab } = route.params;
+  const live = useLive(placeSource(accommodationId));
+  const place = live.data;
   const restore = useAction(() => setArchived(accommodationId, false));
   const archive = useAction(async () => {
     const question = {
@@ -109,7 +108,9 @@ export function PlaceScreen({ route, navigation }: ScreenProps<'Place'>): ReactE
           />
         </Inset>
       )}
-      <Loaded live={{ data: place, error: places.error }}>{(found) => <PlaceTabs place={found} />}</Loaded>
+      <Loaded live={live}>
+        {(found) => <PlaceTabs place={found} first={tab === 'access' ? tab : 'link'} />}
+      </Loaded>
     </Screen>
   );
 }

@@ -4,10 +4,9 @@ import { postingForm } from '@domain/postings';
 import { addDays, dayOf } from '@domain/time';
 import { createPosting } from '@/api/postings';
 import { ChoiceField, REGION_CHOICES } from '@/components/form/ChoiceField';
-import { MomentField } from '@/components/form/MomentField';
+import { SpanFields } from '@/components/form/SpanFields';
 import { Submit } from '@/components/form/Submit';
 import { FEE_INPUT, TextField } from '@/components/form/TextField';
-import { Column, Row } from '@/components/ui/layout';
 import { Body, Screen } from '@/components/ui/Screen';
 import { services } from '@/config/services';
 import { useEditor } from '@/hooks/useEditor';
@@ -31,14 +30,7 @@ export function NewPostingScreen(): ReactElement {
     <Screen title={t('postings.newPosting')}>
       <Body footer={<Submit form={form} label={t('postings.post')} />}>
         <ChoiceField control={control} name="region" label={t('common.region')} choices={REGION_CHOICES} />
-        <Row top>
-          <Column fill>
-            <MomentField control={control} name="startDate" mode="date" label={t('common.from')} />
-          </Column>
-          <Column fill>
-            <MomentField control={control} name="endDate" mode="date" label={t('common.until')} />
-          </Column>
-        </Row>
+        <SpanFields control={control} mode="date" names={['startDate', 'endDate']} />
         <TextField control={control} name="fee" label={t('postings.feePerCleaning')} {...FEE_INPUT} />
         <TextField control={control} name="description" label={t('postings.description')} multiline />
       </Body>

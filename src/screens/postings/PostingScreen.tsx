@@ -2,13 +2,13 @@ import type { ReactElement } from 'react';
 import { applicationsSource, closePosting, postingSource } from '@/api/postings';
 import { ApplicantCard } from '@/components/postings/ApplicantCard';
 import { PostingPill, PostingSummary } from '@/components/postings/PostingSummary';
+import { Blank } from '@/components/ui/Blank';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { Blank } from '@/components/ui/Blank';
+import { Heading } from '@/components/ui/Heading';
 import { List } from '@/components/ui/List';
 import { Loaded } from '@/components/ui/Loaded';
 import { Inset, Screen } from '@/components/ui/Screen';
-import { Text } from '@/components/ui/Text';
 import { useAction } from '@/hooks/useAction';
 import { useLive } from '@/hooks/useLive';
 import { useMember } from '@/hooks/useMember';
@@ -41,9 +41,7 @@ export function PostingScreen({ route }: ScreenProps<'Posting'>): ReactElement {
                   <Button look="danger" label={t('postings.close')} busy={close.busy} onPress={close.run} />
                 )}
               </Card>
-              <Text role="heading" aria-level={2} variant="heading">
-                {t('postings.applicants')}
-              </Text>
+              <Heading text={t('postings.applicants')} />
             </Inset>
           );
           return (

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { NOTICE_SWITCHES } from '@domain/account';
 import { accountDetails } from '@/api/auth';
 import { profileSource } from '@/api/users';
-import { NoticeSwitchRow } from '@/components/inbox/NoticeSwitchRow';
 import { Avatar } from '@/components/people/Avatar';
 import { nameWithCode } from '@/components/people/ProfileSummary';
+import { DaysOff } from '@/components/settings/DaysOff';
+import { NoticeSettings } from '@/components/settings/NoticeSettings';
 import { Card } from '@/components/ui/Card';
 import { Column } from '@/components/ui/layout';
 import { MenuRow } from '@/components/ui/MenuRow';
@@ -48,6 +48,13 @@ export function SettingsScreen(): ReactElement {
             label={t('profile.title')}
             onPress={() => navigation.navigate('Profile')}
           />
+          {role === 'manager' && (
+            <MenuRow
+              icon="people-outline"
+              label={t('hosts.title')}
+              onPress={() => navigation.navigate('Hosts')}
+            />
+          )}
           {user.roles.includes(other) ? (
             <MenuRow icon="swap-horizontal" label={t(`settings.switchTo.${other}`)} onPress={showOther} />
           ) : (
@@ -58,14 +65,8 @@ export function SettingsScreen(): ReactElement {
             />
           )}
         </Card>
-        <Card title={t('settings.notifications')}>
-          {NOTICE_SWITCHES.map((name) => (
-            <NoticeSwitchRow key={name} name={name} />
-          ))}
-          <Text variant="small" color="muted">
-            {t('settings.mutedHelp')}
-          </Text>
-        </Card>
+        {role === 'manager' && <DaysOff />}
+        <NoticeSettings />
         <Card>
           <MenuRow
             tone="danger"
