@@ -62,8 +62,8 @@ service cloud.firestore {
     function isDay(value) {
       return value is string && value.matches('[0-9]{4}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])');
     }
-    function isTime(value) {
-      return value is string && value.matches('([01][0-9]|2[0-3]):[0-5][0-9]');
+    function isWindow(start, end) {
+      return start < end && (start + end).matches('(([01][0-9]|2[0-3]):[0-5][0-9]){2}') && start.size() == 5;
     }
 
     function isIdList(value, max) {
@@ -110,8 +110,9 @@ service cloud.firestore {
       }
       function isValidPlace(place) {
         return isText(place.name, 1, 60) && isId(place.region) && isFee(place.feeAmount) && place.archived is bool
-          && isTime(place.windowStart) && isTime(place.windowEnd) && place.windowStart < place.windowEnd
-          && isIdList(place.keptIds, 2) && (place.saveId == null || isText(place.saveId, 1, 129))
+          && isWindow(place.get('windowStart', '11:00'), place.get('windowEnd', '15:00'))
+          && isIdList(place.get('keptIds', []), 2)
+          && (place.get('saveId', null) == null || isText(place.saveId, 1, 129))
           && (place.dedicatedManagerId == null || isId(place.dedicatedManagerId))
           && (place.backupManagerId == null || isId(place.backupManagerId));
       }
@@ -122,9 +123,9 @@ service cloud.firestore {
       allow read: if isMe(resource.data.hostId);
       allow get: if worksAt(resource.data);
       allow create: if hasRole('host') && incoming().hostId == me() && isId(accommodationId) && isValidPlace(incoming())
-        && hasExactly(accommodationId, hostFields().concat(['hostId', 'syncStatus', 'syncError', 'lastSyncAt', 'syncDigest', 'emptySince']))
-        && incoming().syncStatus == 'none'
-        && [incoming().syncError, incoming().lastSyncAt, incoming().syncDigest, incoming().emptySince].hasOnly([null]);
+        && incoming().id == accommodationId
+        && incoming().keys().hasOnly(hostFields().concat(['id', 'hostId', 'syncStatus', 'syncError', 'lastSyncAt']))
+        && incoming().syncStatus == 'none' && incoming().syncError == null && incoming().lastSyncAt == null;
       allow update: if isMe(resource.data.hostId) && changesOnly(hostFields()) && isValidPlace(incoming());
 
       match /checklist/{itemId} {
@@ -142,11 +143,13 @@ service cloud.firestore {
       }
     }
 
-    // Unlinking cancels cleanings too, so it goes through the server.
+    // A link is fetched before it is saved, so the host changes these through the server.
     match /feeds/{accommodationId} {
       allow get: if isHostOf(accommodationId);
-      allow create, update: if isHostOf(accommodationId) && hasExactly(accommodationId, ['url'])
-        && isText(incoming().url, 1, 2000) && incoming().url.matches('(?i)https?://\\S+');
+    }
+
+    match /syncRounds/last {
+      allow get: if hasRole('host');
     }
 
     match /accessInfo/{accommodationId} {

@@ -27,7 +27,7 @@ import {
   takeSteps,
 } from './actors';
 import { drawRoom } from './drawRoom';
-import { advanceClock, runJob } from './jobs';
+import { advanceClock } from './jobs';
 import { LOGINS } from './logins';
 import type { Backend } from './standIns';
 import { calendarUrl, newStay } from './standIns/calendars';
@@ -165,13 +165,11 @@ export async function seed(backend: Backend): Promise<void> {
       dates.slice(1).map((checkOut, index) => newStay(dates[index] ?? today, checkOut)),
     );
   }
-  await table(db, 'feeds')
-    .doc(loft)
-    .create({ id: loft, url: calendarUrl('hongdae') });
-  await table(db, 'feeds')
-    .doc(hanok)
-    .create({ id: hanok, url: calendarUrl('bukchon') });
-  await runJob(backend.functions, 'syncFeeds');
+  for (const [accommodationId, name] of [
+    [loft, 'hongdae'],
+    [hanok, 'bukchon'],
+  ] as const)
+    await callAs(backend, people.host.id, 'syncNow', { accommodationId, url: calendarUrl(name) });
 
   const acceptRequests = async (): Promise<void> => {
     for (const cleaning of await readAll(table(db, 'cleanings').where('status', '==', 'requested')))

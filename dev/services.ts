@@ -30,7 +30,7 @@ export function devServices(
     clock,
     push: recordingSender(clock, recorder),
     media,
-    downloadFeed: createFeedDownloader({ trustedOrigin: urlOf('standIns') }),
+    downloadFeed: createFeedDownloader({ trustedOrigin: urlOf('standIns'), clock }),
     encryptionKey: Buffer.alloc(32, 'dev'),
   };
 }

@@ -24,7 +24,7 @@ const expectedFrom = ({ date }: Cleaning): Instant => instantOf(date) - EXPECTED
 
 function followClosing(schedule: Schedule): void {
   const closedBecause = schedule.hostLeft ? 'host_left' : schedule.place.archived && 'archived';
-  if (closedBecause) schedule.place.syncDigest = null;
+
   if (closedBecause) return upcoming(schedule).forEach((cleaning) => cancelCleaning(cleaning, closedBecause));
   // Sync brings back a restored place's other cleanings.
   for (const cleaning of schedule.cleanings) {
@@ -37,12 +37,16 @@ function followClosing(schedule: Schedule): void {
   }
 }
 
-function refreshCopies({ place, hostName, hostLeft, managers, today }: Schedule, cleaning: Cleaning): void {
+function refreshCopies(
+  { place, hostName, hostLeft, managers, arrivals, today }: Schedule,
+  cleaning: Cleaning,
+): void {
   Object.assign(cleaning, {
     placeName: place.name,
     region: place.region,
     hostName: hostLeft ? null : hostName,
   });
+  cleaning.guestArrives = arrivals.includes(cleaning.date);
   if (cleaning.managerId) cleaning.managerName = managers.get(cleaning.managerId)?.name ?? null;
   if (cleaning.source === 'booking' && !cleaning.ownWindow && cleaning.date > today)
     Object.assign(cleaning, { windowStart: place.windowStart, windowEnd: place.windowEnd });

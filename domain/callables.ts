@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { PUSH_PLATFORMS, roleForm, settlementForm } from './account';
 import { cleaningForm } from './cleaning';
+import { feedUrl, type LinkedCalendar } from './feeds/feed';
 import type { SyncError } from './feeds/syncError';
 import { day, id, MAX_FEE } from './fields';
 import { LANGUAGES } from './language';
@@ -27,8 +28,11 @@ export const CALLABLE_INPUTS = {
   stopWorkingWith: z.object({ hostId: id, stopped: z.boolean() }),
   saveSettlementAccount: settlementForm,
   requestDeletion: z.object({ confirmed: z.literal(true) }),
-  syncNow: z.object({ accommodationId: id }),
-  unlinkFeed: z.object({ accommodationId: id }),
+  /** With `url`, that calendar is linked first. */
+  syncNow: z.object({ accommodationId: id, url: feedUrl.nullish() }),
+  previewCalendar: z.object({ accommodationId: id, url: feedUrl }),
+  /** Without `calendarId`, all of the place's calendars go. */
+  unlinkFeed: z.object({ accommodationId: id, calendarId: id.optional() }),
   addCleaning: cleaningForm,
   editCleaning: z
     .object(cleaningForm.shape)
@@ -57,6 +61,7 @@ export const CALLABLE_INPUTS = {
 
 interface Results {
   syncNow: { error: SyncError | null };
+  previewCalendar: { error: SyncError } | Pick<LinkedCalendar, 'platform' | 'checkouts'>;
   recordRun: Run;
   sendTestPush: DeviceResult;
   /** Links by photo id, without the photos that the caller may not see. */

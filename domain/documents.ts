@@ -3,13 +3,13 @@ import { profileSchema, settlementAccountSchema, userSchema } from './account';
 import { messageSchema, type Thread } from './chat';
 import { cleaningSchema } from './cleaning';
 import { outsideCleaningSchema } from './earnings';
+import { feedSchema, syncRoundSchema } from './feeds/feed';
 import { bookingSchema } from './feeds/stays';
 import { inboxRowSchema, outboxEntrySchema } from './notices/outbox';
 import {
   accessInfoSchema,
   accommodationSchema,
   checklistItemSchema,
-  type Feed,
   manualSchema,
   supplyItemSchema,
 } from './place';
@@ -28,7 +28,8 @@ export const DOCUMENTS = {
   accommodations: accommodationSchema,
   checklist: checklistItemSchema,
   supplies: supplyItemSchema,
-  feeds: z.custom<Feed>(),
+  feeds: feedSchema,
+  syncRounds: syncRoundSchema,
   accessInfo: accessInfoSchema,
   manuals: manualSchema,
   bookings: bookingSchema,

@@ -30,12 +30,8 @@ export const placesForm = z.object({
 const syncState = z.object({
   syncStatus: z.enum(['ok', 'failed', 'none']),
   syncError: z.enum(SYNC_ERRORS).nullable(),
-  /** The last sync that succeeded. */
+  /** The last sync that changed anything or that the host asked for. Each calendar has its own exact time. */
   lastSyncAt: instant.nullable(),
-  /** A digest of the stays at that sync. */
-  syncDigest: z.string().nullable(),
-  /** Since when a feed that was full has been empty. */
-  emptySince: instant.nullable(),
 });
 export type SyncState = z.output<typeof syncState>;
 
@@ -43,8 +39,6 @@ export const NEVER_SYNCED: SyncState = {
   syncStatus: 'none',
   syncError: null,
   lastSyncAt: null,
-  syncDigest: null,
-  emptySince: null,
 };
 
 /** The fields of an accommodation that its host writes. The security rules list them too. */
@@ -71,18 +65,6 @@ export const accommodationSchema = z.object({
   ...syncState.shape,
 });
 export type Accommodation = z.output<typeof accommodationSchema>;
-
-export interface Feed {
-  /** The accommodation's id. */
-  id: string;
-  url: string;
-}
-
-export const feedForm = z.object({
-  url: requiredText(2000)
-    .overwrite((text) => text.replace(/^webcals?:\/\//i, 'https://'))
-    .regex(/^https?:\/\/[^\s/]\S*$/i, because('feed_url')),
-});
 
 export const accessForm = z.object({
   address: optionalText(200),

@@ -39,6 +39,8 @@ export interface Schedule {
   /** Who held a slot when assignment last ran. */
   teamIds: string[];
   terms: Terms;
+  /** The dates on which a guest arrives. */
+  arrivals: Day[];
   /** The dates on which sync has just found that a cleaning may be missing. */
   doubts: Map<Day, SyncDoubt>;
   now: Instant;

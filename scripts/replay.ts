@@ -1,8 +1,11 @@
+import { randomUUID } from 'node:crypto';
 import { assign } from '@domain/assignment';
 import { byStartTime, type Cleaning } from '@domain/cleaning';
+import { feedSchema, type LinkedCalendar, linkedCalendarSchema } from '@domain/feeds/feed';
 import type { Booking } from '@domain/feeds/stays';
-import { applyCalendar, syncFailed, syncSucceeded } from '@domain/feeds/sync';
+import { applyReadings, bringNews, type Reading } from '@domain/feeds/sync';
 import { SyncFailure } from '@domain/feeds/syncError';
+import { unique } from '@domain/lists';
 import { accommodationSchema, NEVER_SYNCED } from '@domain/place';
 import { LOOKBACK_DAYS, type Schedule } from '@domain/schedule';
 import { addDays, dayOf, type Instant } from '@domain/time';
@@ -10,11 +13,26 @@ import { parseFeed } from '@server/feeds/parse';
 
 export interface Sync {
   at: Instant;
+  /** Tells a place's calendars apart. */
+  calendar?: string;
   body: string;
 }
 
-/** Runs one accommodation's syncs through the production parser and rules, with memory in place of Firestore. */
-export function replay(syncs: Sync[]): { cleanings: Cleaning[]; failedSyncs: number } {
+function readingOf({ at, body }: Sync, { id: calendarId, platform }: LinkedCalendar): Reading {
+  try {
+    return { calendarId, at, result: parseFeed(body, at, platform) };
+  } catch (error) {
+    if (!(error instanceof SyncFailure)) throw error;
+    return { calendarId, at, result: error.reason };
+  }
+}
+
+/** Runs one accommodation's syncs through the production parser and sync step, with memory in place of Firestore. */
+export function replay(syncs: Sync[]): {
+  cleanings: Cleaning[];
+  failedSyncs: number;
+  doubts: Schedule['doubts'];
+} {
   const place = accommodationSchema.parse({
     id: 'place',
     hostId: 'host',
@@ -26,46 +44,49 @@ export function replay(syncs: Sync[]): { cleanings: Cleaning[]; failedSyncs: num
     archived: false,
     ...NEVER_SYNCED,
   });
+  const feed = feedSchema.parse({ id: place.id, calendars: [] });
+  const lasting = {
+    place,
+    hostName: 'Host',
+    hostLeft: false,
+    managers: new Map(),
+    teamIds: [],
+    terms: { fees: {}, handovers: [] },
+    arrivals: [],
+    doubts: new Map(),
+    newId: randomUUID,
+  };
   const cleanings = new Set<Cleaning>();
-  const bookings = new Map<string, Booking>();
-  let lastId = 0;
-
-  function sync({ at, body }: Sync): void {
-    const calendar = parseFeed(body, at);
-    if (calendar.digest === place.syncDigest) {
-      Object.assign(place, syncSucceeded(calendar));
-      return;
-    }
-    const today = dayOf(at);
-    const from = addDays(today, -LOOKBACK_DAYS);
-    const schedule: Schedule = {
-      place,
-      cleanings: [...cleanings].filter(({ date }) => date >= from),
-      hostName: 'Host',
-      hostLeft: false,
-      managers: new Map(),
-      teamIds: [],
-      terms: { fees: {}, handovers: [] },
-      doubts: new Map(),
-      now: at,
-      today,
-      newId: () => String(++lastId),
-    };
-    const known = [...bookings.values()].filter(({ checkOut }) => checkOut >= from);
-    for (const booking of applyCalendar(schedule, known, calendar)) bookings.set(booking.id, booking);
-    assign(schedule);
-    for (const cleaning of schedule.cleanings) cleanings.add(cleaning);
-  }
-
+  let bookings: Booking[] = [];
   let failedSyncs = 0;
-  for (const next of syncs) {
-    try {
-      sync(next);
-    } catch (error) {
-      if (!(error instanceof SyncFailure)) throw error;
-      Object.assign(place, syncFailed(error.reason));
+
+  for (const sync of syncs) {
+    const url = sync.calendar ?? '';
+    const calendar =
+      feed.calendars.find((linked) => linked.url === url) ??
+      linkedCalendarSchema.parse({ id: randomUUID(), url });
+    feed.calendars = unique([...feed.calendars, calendar]);
+    const readings = [readingOf(sync, calendar)];
+
+    if (bringNews(feed, readings)) {
+      const today = dayOf(sync.at);
+      const from = addDays(today, -LOOKBACK_DAYS);
+      const schedule: Schedule = {
+        ...lasting,
+        cleanings: [...cleanings].filter(({ date }) => date >= from),
+        now: sync.at,
+        today,
+      };
+      ({ bookings } = applyReadings(
+        schedule,
+        feed,
+        bookings.filter(({ checkOut }) => checkOut >= from),
+        readings,
+      ));
+      assign(schedule);
+      for (const cleaning of schedule.cleanings) cleanings.add(cleaning);
     }
-    if (place.syncStatus === 'failed') failedSyncs += 1;
+    if (calendar.error) failedSyncs += 1;
   }
-  return { cleanings: [...cleanings].sort(byStartTime), failedSyncs };
+  return { cleanings: [...cleanings].sort(byStartTime), failedSyncs, doubts: lasting.doubts };
 }

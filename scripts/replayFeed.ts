@@ -3,7 +3,11 @@ import { z } from 'zod';
 import { main } from './main';
 import { replay, type Sync } from './replay';
 
-const line = z.object({ at: z.iso.datetime({ offset: true }).transform(Date.parse), body: z.string() });
+const line = z.object({
+  at: z.iso.datetime({ offset: true }).transform(Date.parse),
+  calendar: z.string().optional(),
+  body: z.string(),
+});
 
 function readSyncs(file: string): Sync[] {
   return readFileSync(file, 'utf8')

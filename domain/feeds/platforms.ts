@@ -1,21 +1,27 @@
-export interface FeedRules {
-  /** Titles that mark a block or a hold, or null where titles say nothing. */
-  blockTitle: RegExp | null;
-  /** A longer range is a closure. */
-  maxNights: number;
-  /** Whether back-to-back stays are exported as one range. */
-  joinsStays: boolean;
-}
+export const FEED_PLATFORMS = ['airbnb', 'booking', 'trip', 'agoda', 'vrbo', 'google', 'other'] as const;
+export type FeedPlatform = (typeof FEED_PLATFORMS)[number];
 
-const USUAL: FeedRules = {
-  blockTitle: /\b(not\s+available|unavailable|blocked|tentative)\b/i,
-  maxNights: Infinity,
-  joinsStays: false,
-};
-
-const BY_PRODID: [RegExp, FeedRules][] = [
-  [/\bbooking\.com/i, { blockTitle: null, maxNights: 90, joinsStays: true }],
+const BY_PRODID: [RegExp, FeedPlatform][] = [
+  [/\bairbnb/i, 'airbnb'],
+  [/\bbooking\.com/i, 'booking'],
+  [/\bagoda/i, 'agoda'],
+  [/\b(homeaway|vrbo)/i, 'vrbo'],
+  [/\bgoogle/i, 'google'],
 ];
 
-export const platformOf = (prodId: string): FeedRules =>
-  BY_PRODID.find(([pattern]) => pattern.test(prodId))?.[1] ?? USUAL;
+/** Trip.com is known only by its title, which an empty feed does not have, so `known` stands for it. */
+export function platformOf(prodId: string, titles: string[], known: FeedPlatform): FeedPlatform {
+  if (
+    known === 'trip' ||
+    (titles.length > 0 && titles.every((title) => /^RoomStatus\s+Fully\s+booked/i.test(title)))
+  )
+    return 'trip';
+  return BY_PRODID.find(([pattern]) => pattern.test(prodId))?.[1] ?? known;
+}
+
+/** These export ranges of closed nights under one title, in which back-to-back stays and closures run together. */
+export const exportsClosedNights = (platform: FeedPlatform): boolean =>
+  platform === 'booking' || platform === 'trip';
+
+/** A longer range of closed nights is a closure. */
+export const MAX_CLOSED_NIGHTS = 90;

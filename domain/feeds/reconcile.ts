@@ -1,109 +1,131 @@
-import { type Cleaning, isNotStarted } from '../cleaning';
+import { type CancelReason, type Cleaning, isNotStarted, isOpen } from '../cleaning';
+import { present, unique } from '../lists';
 import { addCleaning, cancelCleaning, moveCleaning, reviveCleaning, type Schedule } from '../schedule';
-import { type Booking, type Calendar, matchStays, type Stay } from './stays';
+import type { Day } from '../time';
+import { checkoutsOf, isInside, isOccupied } from './bookings';
+import type { Booking } from './stays';
 
-function cleaningsOn({ cleanings }: Schedule, date: string): Cleaning[] {
-  return cleanings.filter((cleaning) => cleaning.source === 'booking' && cleaning.date === date);
+/** A place's bookings on either side of a sync. */
+interface Shift {
+  before: Booking[];
+  after: Map<string, Booking>;
+  formerCheckouts: Map<Day, Booking>;
+  checkouts: Map<Day, Booking>;
 }
 
-const standingOn = (schedule: Schedule, date: string): Cleaning | undefined =>
-  cleaningsOn(schedule, date).find((cleaning) => cleaning.status !== 'cancelled');
+/** The cleaning that serves a checkout on `date`: the calendar's own, or else one added by hand for that time. */
+function standingOn({ cleanings, place }: Schedule, date: Day): Cleaning | undefined {
+  const standing = cleanings.filter((cleaning) => cleaning.date === date && cleaning.status !== 'cancelled');
+  return (
+    standing.find(({ bookingId }) => bookingId) ??
+    standing.find(
+      ({ windowStart, windowEnd }) => windowStart < place.windowEnd && place.windowStart < windowEnd,
+    )
+  );
+}
 
 /** Gives a checkout its cleaning. One that the host cancelled comes back only when the stay is `fresh`. */
-function cover(schedule: Schedule, booking: Booking, fresh: boolean): void {
-  if (standingOn(schedule, booking.checkOut)) return;
-  const cancelled = cleaningsOn(schedule, booking.checkOut);
-  if (!fresh && cancelled.some((cleaning) => cleaning.cancelReason === 'host')) return;
-  const [earlier] = cancelled;
-  if (earlier) {
-    reviveCleaning(schedule, earlier);
-    earlier.bookingId = booking.id;
-  } else {
-    addCleaning(schedule, { date: booking.checkOut, bookingId: booking.id });
+function cover(schedule: Schedule, date: Day, { id: bookingId }: Booking, fresh: boolean): void {
+  const standing = standingOn(schedule, date);
+  if (standing) {
+    if (isOpen(standing)) standing.bookingId ??= bookingId;
+    return;
   }
+  const cancelled = schedule.cleanings.filter((cleaning) => cleaning.bookingId && cleaning.date === date);
+  if (!fresh && cancelled.some(({ cancelReason }) => cancelReason === 'host')) return;
+
+  const earlier = cancelled.find(({ source }) => source === 'booking');
+  if (earlier) reviveCleaning(schedule, Object.assign(earlier, { bookingId }));
+  else addCleaning(schedule, { date, bookingId });
 }
 
 /** Whether this is, for the host, another stay than the one whose cleaning they may have cancelled. */
-function isFresh(stay: Stay, booking: Booking | undefined, today: string): boolean {
-  if (!booking || booking.cancelled || booking.checkOut !== stay.checkOut) return true;
-  return booking.externalUid !== stay.uid && today < booking.checkIn;
-}
-
-function toBooking({ place, today, newId }: Schedule, stay: Stay, known: Booking | undefined): Booking {
-  // Some feeds cut the nights already spent off a stay. The arrival that was first seen stands.
-  const trimmed = known && !known.cancelled && known.checkIn < stay.checkIn && stay.checkIn <= today;
-  return {
-    id: known?.id ?? newId(),
-    accommodationId: place.id,
-    hostId: place.hostId,
-    externalUid: stay.uid,
-    checkIn: trimmed ? known.checkIn : stay.checkIn,
-    checkOut: stay.checkOut,
-    cancelled: false,
-  };
+function isFresh(booking: Booking, former: Booking | undefined, today: Day): boolean {
+  return (
+    !former ||
+    (former.id === booking.id && former.externalUid !== booking.externalUid && today < former.checkIn)
+  );
 }
 
 /** Moves and cancels the cleanings whose checkouts are no longer where they were. */
 function followCheckouts(
   schedule: Schedule,
-  calendar: Calendar,
-  bookings: Booking[],
-  stayOf: Map<Booking, Stay>,
+  { before, after, formerCheckouts, checkouts }: Shift,
+  reason: CancelReason,
 ): void {
   const { today, doubts } = schedule;
-  const keepsItsDate = (booking: Booking): boolean => {
-    const checkOut = stayOf.get(booking)?.checkOut;
-    return checkOut ? checkOut === booking.checkOut || checkOut < today : booking.checkOut <= today;
-  };
-  const live = bookings.filter((booking) => !booking.cancelled);
-  const keptDates = new Set(live.filter(keepsItsDate).map((booking) => booking.checkOut));
-
-  // Where two stays shared a cleaning, it goes with one that moved rather than with one that vanished.
-  const leaving = new Map<Cleaning, Booking>();
-  for (const booking of live.filter(({ checkOut }) => !keptDates.has(checkOut))) {
-    const cleaning = standingOn(schedule, booking.checkOut);
-    if (!cleaning || !isNotStarted(cleaning)) continue;
-    if (!leaving.has(cleaning) || stayOf.has(booking)) leaving.set(cleaning, booking);
-  }
-
-  const taken = new Set(
-    schedule.cleanings
-      .filter((cleaning) => cleaning.source === 'booking' && cleaning.status !== 'cancelled')
-      .filter((cleaning) => !leaving.has(cleaning))
-      .map((cleaning) => cleaning.date),
+  const leaving = schedule.cleanings.filter(
+    (cleaning) =>
+      cleaning.bookingId &&
+      isNotStarted(cleaning) &&
+      formerCheckouts.has(cleaning.date) &&
+      !checkouts.has(cleaning.date),
   );
-  for (const [cleaning, booking] of leaving) {
-    const checkOut = stayOf.get(booking)?.checkOut;
-    if (!checkOut && booking.checkIn <= today) doubts.set(cleaning.date, 'guest_arrived');
-    if (checkOut && checkOut > booking.checkOut && calendar.joinsStays)
-      doubts.set(cleaning.date, 'joined_stays');
-    if (checkOut && !taken.has(checkOut)) {
-      taken.add(checkOut);
-      moveCleaning(schedule, cleaning, checkOut);
-      cleaning.bookingId = booking.id;
+
+  for (const cleaning of leaving) {
+    const stays = present(
+      before
+        .filter(({ cancelled, checkOut }) => !cancelled && checkOut === cleaning.date)
+        .map(({ id }) => after.get(id)),
+    );
+    const moved = stays.find(({ cancelled, checkOut }) => !cancelled && checkouts.has(checkOut));
+    if (cleaning.source === 'manual') {
+      cleaning.bookingId = null;
+    } else if (moved && moved.checkOut < today) {
+      // The guest has left already, so the cleaning is still wanted.
+    } else if (moved && !standingOn(schedule, moved.checkOut)) {
+      moveCleaning(schedule, cleaning, moved.checkOut);
+      cleaning.bookingId = moved.id;
     } else {
-      cancelCleaning(cleaning, 'stay_gone');
+      if (reason === 'stay_gone' && stays.some(({ cancelled, checkIn }) => cancelled && checkIn <= today))
+        doubts.set(cleaning.date, 'guest_arrived');
+      cancelCleaning(cleaning, reason);
     }
   }
 }
 
-/** Makes the schedule agree with the calendar, and returns the bookings as they now stand. */
-export function reconcile(schedule: Schedule, bookings: Booking[], calendar: Calendar): Booking[] {
-  const { today } = schedule;
-  const stayOf = matchStays(bookings, calendar.stays, today);
-  const bookingOf = new Map([...stayOf].map(([booking, stay]) => [stay, booking]));
-  followCheckouts(schedule, calendar, bookings, stayOf);
-
-  const result = bookings
-    .filter((booking) => !stayOf.has(booking))
-    .map((booking) => ({ ...booking, cancelled: booking.cancelled || booking.checkOut > today }));
-  for (const stay of calendar.stays) {
-    const known = bookingOf.get(stay);
-    const isOver = stay.checkOut < today;
-    if (isOver && !known) continue;
-    const booking = toBooking(schedule, stay, known);
-    result.push(booking);
-    if (!isOver) cover(schedule, booking, isFresh(stay, known, today));
+/** Where a range of closed nights has grown at either end, a guest may leave at the seam. */
+function doubtSeams(schedule: Schedule, { before, after }: Shift): void {
+  const bookings = [...after.values()];
+  const wasRange = ({ cancelled, id }: Booking): boolean =>
+    !cancelled && after.get(id)?.closedNights === true;
+  for (const former of before.filter(wasRange)) {
+    for (const seam of [former.checkIn, former.checkOut].filter((date) => date >= schedule.today)) {
+      const isHidden = bookings.some(
+        (range) =>
+          range.calendarId === former.calendarId &&
+          !range.cancelled &&
+          isInside(seam, range) &&
+          !before.some((was) => was.id === range.id && isInside(seam, was)),
+      );
+      if (isHidden && !standingOn(schedule, seam) && !isOccupied(seam, former, bookings))
+        schedule.doubts.set(seam, 'joined_stays');
+    }
   }
-  return result;
+}
+
+/** Makes the schedule agree with the bookings of all its calendars: one cleaning for each date on which a guest leaves. */
+export function reconcile(
+  schedule: Schedule,
+  before: Booking[],
+  after: Booking[],
+  reason: CancelReason = 'stay_gone',
+): void {
+  const shift = {
+    before,
+    after: new Map(after.map((booking) => [booking.id, booking])),
+    formerCheckouts: checkoutsOf(before),
+    checkouts: checkoutsOf(after),
+  };
+  followCheckouts(schedule, shift, reason);
+  for (const [date, booking] of shift.checkouts) {
+    if (date >= schedule.today)
+      cover(schedule, date, booking, isFresh(booking, shift.formerCheckouts.get(date), schedule.today));
+  }
+  doubtSeams(schedule, shift);
+  schedule.arrivals = unique(
+    after
+      .filter(({ cancelled }) => !cancelled)
+      .flatMap(({ checkIn, formerCheckOuts }) => [checkIn, ...formerCheckOuts]),
+  ).sort();
 }

@@ -1,18 +1,24 @@
 import { z } from 'zod';
 import { day } from '../fields';
-import { reference } from '../stored';
+import { instant, orNull, reference } from '../stored';
 import type { Day } from '../time';
+import type { FeedPlatform } from './platforms';
 
-export interface Stay {
+export const nightsSchema = z.object({ checkIn: day, checkOut: day });
+export type Nights = z.output<typeof nightsSchema>;
+
+export interface Stay extends Nights {
   /** Empty where the feed gives none. */
   uid: string;
-  checkIn: Day;
-  checkOut: Day;
 }
 
-export interface Calendar {
+export interface FetchedCalendar {
+  platform: FeedPlatform;
   stays: Stay[];
-  joinsStays: boolean;
+  /** The coming events that are no stay. */
+  passedOver: Nights[];
+  /** Equal for two calendars with the same events. */
+  digest: string;
 }
 
 export const bookingSchema = z.object({
@@ -23,6 +29,15 @@ export const bookingSchema = z.object({
   checkIn: day,
   checkOut: day,
   cancelled: z.boolean(),
+  calendarId: reference,
+  /** Whether it is a range of closed nights, and not known to be one reservation. */
+  closedNights: z.boolean().default(false),
+  /** Its first night as the feed last had it, which can be after its arrival. */
+  listedFrom: orNull(day),
+  /** Since when a range has been absent, while it may yet come back. */
+  missingSince: orNull(instant),
+  /** Where a range used to end, before it grew or swallowed another. */
+  formerCheckOuts: z.array(day).default([]),
 });
 export type Booking = z.output<typeof bookingSchema>;
 

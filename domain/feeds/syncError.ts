@@ -1,3 +1,5 @@
+import type { Instant } from '../time';
+
 export const SYNC_ERRORS = [
   'unreachable',
   'private_address',
@@ -9,13 +11,19 @@ export const SYNC_ERRORS = [
   'cut_off',
   'unreadable_dates',
   'too_many_stays',
+  'too_complex',
+  'postponed',
   'suddenly_empty',
 ] as const;
 export type SyncError = (typeof SYNC_ERRORS)[number];
 
 /** A sync that must change nothing. Its message never holds the feed's URL or text. */
 export class SyncFailure extends Error {
-  constructor(readonly reason: SyncError) {
+  /** `retryAt` is when the platform asked to be tried again. */
+  constructor(
+    readonly reason: SyncError,
+    readonly retryAt?: Instant,
+  ) {
     super(reason);
     this.name = 'SyncFailure';
   }

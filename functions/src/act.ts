@@ -26,7 +26,7 @@ import {
 import { recordRun } from './cleanings/recordRun';
 import { read } from './data/collections';
 import { isMigrated } from './data/format';
-import { syncNow, unlinkFeed } from './feeds/actions';
+import { previewCalendar, syncNow, unlinkFeed } from './feeds/actions';
 import { photoLinks } from './media/links';
 import { uploadPhoto } from './media/upload';
 import { withDelivery } from './notices/deliver';
@@ -50,6 +50,7 @@ const ACTIONS: { [Name in CallableName]: [Audience, Handler<Name>] } = {
   readInbox: ['member', readInbox],
   stopWorkingWith: ['manager', stopWorkingWith],
   syncNow: ['host', syncNow],
+  previewCalendar: ['host', previewCalendar],
   unlinkFeed: ['host', unlinkFeed],
   addCleaning: ['host', addCleaning],
   reassignCleaning: ['host', reassignCleaning],

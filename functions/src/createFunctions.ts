@@ -10,7 +10,7 @@ import { noteLastMessage } from './chat/lastMessage';
 import { changeOf } from './data/change';
 import { isMigrated } from './data/format';
 import { passOver } from './data/unreadable';
-import { syncFeeds } from './feeds/actions';
+import { syncFeeds } from './feeds/syncFeeds';
 import { withDelivery } from './notices/deliver';
 import { sweep } from './notices/sweep';
 import { followPosting } from './postings/applications';

@@ -55,6 +55,16 @@ export const unacceptedSource = (hostId: string, today: Day): Source<Cleaning[]>
     1,
   );
 
+export const placeCleaningsSource = (
+  hostId: string,
+  accommodationId: string,
+  from: Day,
+): Source<Cleaning[]> =>
+  soonestFirst('host', hostId, [
+    ['accommodationId', '==', accommodationId],
+    ['date', '>=', from],
+  ]);
+
 export const daySource = (role: Role, userId: string, date: Day): Source<Cleaning[]> =>
   soonestFirst(role, userId, [
     ['date', '>=', date],

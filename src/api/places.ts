@@ -4,7 +4,6 @@ import {
   type AccessInfo,
   type Accommodation,
   accommodationSchema,
-  type Feed,
   type Manual,
   NEVER_SYNCED,
   type PlaceRow,
@@ -33,9 +32,6 @@ export const failingPlacesSource = (hostId: string, max: number): Source<Accommo
     ],
     max,
   });
-
-export const feedSource = (accommodationId: string): Source<Feed | null> =>
-  documentSource('feeds', accommodationId);
 
 export const accessSource = (accommodationId: string): Source<AccessInfo> =>
   mapSource(documentSource('accessInfo', accommodationId), (stored) => ({
@@ -73,9 +69,6 @@ export function savePlaces(rows: PlaceRow[], known: PlaceRow[]): Promise<void> {
 
 export const setArchived = (accommodationId: string, archived: boolean): Promise<void> =>
   write((batch) => batch.update(ref('accommodations', accommodationId), { archived }));
-
-export const saveFeed = (feed: Feed): Promise<void> =>
-  write((batch) => batch.set(ref('feeds', feed.id), feed));
 
 export const saveAccess = (id: string, access: AccessInfo): Promise<void> =>
   write((batch) => batch.set(ref('accessInfo', id), { id, ...access, changedAt: serverTimestamp() }));

@@ -23,6 +23,7 @@ function callsIn({ place, next, host, manager, thread }) {
       'not_yours',
     ],
     syncNow: ['host', { accommodationId: place }, 'not_yours'],
+    previewCalendar: ['host', { accommodationId: place, url: 'https://calendar.example/other' }, 'not_yours'],
     addCleaning: [
       'host',
       { id: 'new', accommodationId: place, date: '2027-03-08', ...window, note: '' },
@@ -55,6 +56,7 @@ function callsIn({ place, next, host, manager, thread }) {
 test('every callable refuses the signed out, the wrong role, strangers, leavers and malformed input', async () => {
   const world = await furnish(await createWorld());
   world.setTime('2027-03-02 12:00');
+  world.feeds.set('https://calendar.example/other', () => '');
   const leaver = await world.person('host', 'Leaver');
   await world.call(leaver, 'requestDeletion', { confirmed: true });
   const calls = Object.entries(callsIn(world));

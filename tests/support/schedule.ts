@@ -34,6 +34,7 @@ export function scheduleWith(dates, place = {}) {
       ]),
     ),
     teamIds: [],
+    arrivals: [],
     terms: { fees: {}, handovers: [] },
     doubts: new Map(),
     now: seoul('2027-03-01 09:00'),

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { expect, onTestFinished } from 'vitest';
+import { feedSchema } from '@domain/feeds/feed';
 import { read, readAll, table } from '@server/data/collections';
 import { addPerson, addPlace, answer, callAs, cleaningsAt } from '../../dev/actors';
 import { runJob } from '../../dev/jobs';
@@ -52,6 +53,7 @@ export async function createWorld(startsAt = '2027-03-01 09:00') {
     place,
     call,
     person,
+    feeds,
     now: () => now,
     wait: (duration) => void (now += duration),
     setTime: (time) => void (now = seoul(time)),
@@ -88,10 +90,14 @@ export async function createWorld(startsAt = '2027-03-01 09:00') {
     reassign: ({ id }, managerId) => call(host, 'reassignCleaning', { cleaningId: id, managerId }),
 
     /** `download` gives the feed's body each time that it is fetched. */
-    async link(download, accommodationId = place) {
-      const url = `https://calendar.example/secret-${accommodationId}.ics`;
+    async link(download, accommodationId = place, server = 'calendar.example') {
+      const url = `https://${server}/secret-${accommodationId}.ics`;
       feeds.set(url, download);
-      await table(db, 'feeds').doc(accommodationId).set({ id: accommodationId, url });
+      const calendars = (await world.read('feeds', accommodationId))?.calendars ?? [];
+      if (calendars.some((calendar) => calendar.url === url)) return;
+      await table(db, 'feeds')
+        .doc(accommodationId)
+        .set(feedSchema.parse({ id: accommodationId, calendars: [...calendars, { id: randomUUID(), url }] }));
     },
 
     async sync(...stays) {

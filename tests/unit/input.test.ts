@@ -1,8 +1,8 @@
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { settlementForm, signUpForm } from '@domain/account';
+import { feedForm } from '@domain/feeds/feed';
 import { feeText } from '@domain/fields';
-import { feedForm } from '@domain/place';
 import { regionName, regionOfAddress, searchRegions } from '@domain/regions';
 import { appSettings, readSettings } from '@/config/settings';
 import { applyFormat } from '@/features/manual/formatting';

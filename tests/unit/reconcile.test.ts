@@ -1,10 +1,11 @@
 import { expect, test } from 'vitest';
 import { answerRequest } from '@domain/answers';
 import { assign } from '@domain/assignment';
-import { reconcile } from '@domain/feeds/reconcile';
+import { feedSchema } from '@domain/feeds/feed';
+import { applyReadings } from '@domain/feeds/sync';
 import { announce } from '@domain/notices/changes';
 import { wordNotice } from '@domain/notices/wording';
-import { cancelCleaning } from '@domain/schedule';
+import { addCleaning, cancelCleaning } from '@domain/schedule';
 import { transition } from '@domain/transitions';
 import { passTime, scheduleWith, seoul } from '../support/schedule';
 
@@ -13,10 +14,14 @@ const stay = { uid: 'a', checkIn: '2027-03-03', checkOut: '2027-03-06' };
 function linked(joinsStays = false) {
   const schedule = scheduleWith([]);
   let bookings = [];
+  const feed = feedSchema.parse({ id: 'place', calendars: [{ id: 'one', url: '' }] });
   /** Returns what the host is told about the first cleaning. */
   function sync(...stays) {
     const before = structuredClone(schedule.cleanings[0]);
-    bookings = reconcile(schedule, bookings, { stays, joinsStays });
+    const result = { stays, platform: joinsStays ? 'booking' : 'airbnb', passedOver: [], digest: '' };
+    ({ bookings } = applyReadings(schedule, feed, bookings, [
+      { calendarId: 'one', at: schedule.now, result },
+    ]));
     assign(schedule);
     const row = announce(schedule, before, schedule.cleanings[0], null)
       .flatMap(({ rows }) => rows)
@@ -76,4 +81,15 @@ test('the host is told when a vanished stay had already begun', () => {
   const { schedule, sync } = linked();
   passTime(schedule, seoul('2027-03-04 10:00'));
   expect(sync()).toContain('The guest had already arrived');
+});
+
+test('a checkout uses a cleaning added by hand for that time, which stays when the stay goes', () => {
+  const { schedule, sync, standing } = linked();
+  const later = { uid: 'b', checkIn: '2027-03-08', checkOut: '2027-03-10' };
+  addCleaning(schedule, { date: '2027-03-10', windowStart: '12:00' });
+  addCleaning(schedule, { date: '2027-03-11', windowStart: '17:00', windowEnd: '19:00' });
+  sync(stay, later);
+  expect(standing()).toEqual(['2027-03-06', '2027-03-10', '2027-03-11']);
+  sync(stay, { ...later, checkOut: '2027-03-11' });
+  expect(standing()).toEqual(['2027-03-06', '2027-03-10', '2027-03-11', '2027-03-11']);
 });

@@ -44,7 +44,8 @@ const [cleaning] = scheduleWith(['2027-03-02']).cleanings;
 const reader = { userId: 'dedicated', role: 'manager', kind: 'day_before' };
 
 test('an inbox row stops saying "tomorrow" when that is no longer true', () => {
-  const titleOn = (today) => wordNotice(reader, subjectOf(cleaning), 'en', seoul(`${today} 12:00`)).title;
+  const titleOn = (today) =>
+    wordNotice(reader, subjectOf({ ...cleaning, status: 'accepted' }), 'en', seoul(`${today} 12:00`)).title;
   expect(['2027-03-01', '2027-03-02'].map(titleOn)).toEqual(['Cleaning tomorrow', 'Cleaning reminder']);
 });
 

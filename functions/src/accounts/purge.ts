@@ -125,6 +125,8 @@ async function purge(services: Work, userId: string): Promise<void> {
   for (const name of ['outbox', 'inbox'] as const)
     await deleteAll(table(db, name).where('people', 'array-contains', userId));
 
+  await deleteAll(table(db, 'quotas').where('userId', '==', userId));
+
   const { errors } = await auth.deleteUsers([userId]);
   if (errors[0]) throw new Error(errors[0].error.message);
   const batch = db.batch();

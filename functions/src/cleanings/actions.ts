@@ -4,6 +4,7 @@ import type { Cleaning } from '@domain/cleaning';
 import * as choices from '@domain/hostChoices';
 import { Refusal } from '@domain/refusal';
 import type { Schedule } from '@domain/schedule';
+import { spend } from '../accounts/quotas';
 import type { Caller, Handler } from '../callable';
 import { read } from '../data/collections';
 import { markSeen } from '../notices/inbox';
@@ -28,6 +29,7 @@ async function asHost(
 /** The app chooses the id, so a call sent twice adds one cleaning. */
 export const addCleaning: Handler<'addCleaning'> = async (work, caller, { accommodationId, ...plan }) => {
   await readAsHost(work.db, caller, 'accommodations', accommodationId);
+  await spend(work, caller.id, 'cleanings');
   await changeSchedule(work, accommodationId, async (schedule) => {
     const existing = await read(work.db, 'cleanings', plan.id);
     if (existing?.accommodationId === accommodationId) return;

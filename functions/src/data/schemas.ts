@@ -18,6 +18,7 @@ const scheduleState = z.object({
   terms: termsSchema.prefault({ fees: {}, handovers: [] }),
   /** The requests whose push has since been found to reach no phone. */
   unreached: z.array(z.object({ cleaningId: reference, managerId: reference })).default([]),
+  arrivals: z.array(day).default([]),
   /** The coming dates that sync has asked the host about. */
   doubted: z.array(day).default([]),
   thread: z.custom<ThreadHead>(),
@@ -32,6 +33,9 @@ const ALL = {
   leases: z.object({ until: instant }),
   /** Present while the push gateway is out. */
   outages: z.object({ since: instant, retryAt: instant }),
+  /** The calendar servers that have asked to be left alone. */
+  platformPauses: z.object({ server: z.string(), until: instant }),
+  quotas: z.object({ userId: reference, count: z.int(), until: instant }),
   reminderTicks: z.object({ scannedAt: instant }),
   settlementSecrets: z.object({ accountNumber: z.string() }),
 };

@@ -1,7 +1,9 @@
 import fetch, { FetchError } from 'node-fetch';
 import { useAgent as publicOnlyAgent } from 'request-filtering-agent';
 import { type SyncError, SyncFailure } from '@domain/feeds/syncError';
+import type { Clock } from '@domain/ports';
 import { SECOND } from '@domain/time';
+import { retryTime } from '../retryAfter';
 
 const MAX_BYTES = 5 * 1024 * 1024;
 const LINK_REJECTED = [400, 401, 403, 404, 410];
@@ -10,6 +12,7 @@ interface Options {
   /** The one origin that may be reached although its address is not public. */
   trustedOrigin?: string;
   timeout?: number;
+  clock?: Clock;
 }
 
 function causeOf(error: unknown): SyncError {
@@ -22,7 +25,7 @@ function causeOf(error: unknown): SyncError {
 }
 
 /** The agent checks each address at the moment of connecting, so redirects and changing DNS answers are covered. */
-export function createFeedDownloader({ trustedOrigin, timeout = 15 * SECOND }: Options = {}): (
+export function createFeedDownloader({ trustedOrigin, timeout = 15 * SECOND, clock = Date }: Options = {}): (
   url: string,
 ) => Promise<string> {
   return async (url) => {
@@ -35,8 +38,9 @@ export function createFeedDownloader({ trustedOrigin, timeout = 15 * SECOND }: O
         follow: 5,
         signal,
       });
+      if (LINK_REJECTED.includes(response.status)) throw new SyncFailure('link_rejected');
       if (!response.ok)
-        throw new SyncFailure(LINK_REJECTED.includes(response.status) ? 'link_rejected' : 'server_error');
+        throw new SyncFailure('server_error', retryTime(response.headers.get('Retry-After'), clock.now()));
       return await response.text();
     } catch (error) {
       // The original error is dropped because it quotes the URL, which is a secret.

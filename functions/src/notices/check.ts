@@ -27,13 +27,20 @@ const cleaningIdOf = (subject: Subject): string | null | undefined =>
 /** Reads afresh all that a round's notices speak of, and sets aside those that are not to be pushed. */
 export async function check({ db, clock }: Services, { userIds, entries }: Round): Promise<Checked> {
   const subjects = entries.map(({ value }) => value.subject);
-  const [users, cleanings] = await Promise.all([
+  const [users, cleanings, feeds] = await Promise.all([
     readMany(db, 'users', userIds),
     readMany(db, 'cleanings', present(subjects.map(cleaningIdOf))),
+    readMany(
+      db,
+      'feeds',
+      subjects.flatMap((subject) => (subject.type === 'calendar' ? subject.accommodationId : [])),
+    ),
   ]);
   const now = clock.now();
 
   function reasonToSkip({ entry: { subject }, delivery, cleaning }: Item): SkipReason | null {
+    if (subject.type === 'calendar' && delivery.kind !== 'hidden_checkout')
+      return feeds.get(subject.accommodationId)?.value.alerted ? null : 'superseded';
     if (subject.type !== 'cleaning') return null;
     const isSeen = delivery.encore && delivery.openedAt !== null && delivery.kind !== 'request';
     return isSeen ? 'seen' : staleReason(delivery, subject.cleaning, cleaning, now);

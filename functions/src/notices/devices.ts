@@ -3,6 +3,7 @@ import { FieldPath } from 'firebase-admin/firestore';
 import { type Device, MAX_DEVICES, type User } from '@domain/account';
 import { PHRASES } from '@domain/notices/phrases';
 import { Refusal } from '@domain/refusal';
+import { spend } from '../accounts/quotas';
 import type { Handler } from '../callable';
 import { read, readable, readVersioned, table } from '../data/collections';
 import { retryLostRaces } from '../data/races';
@@ -67,6 +68,7 @@ export const sendTestPush: Handler<'sendTestPush'> = async (
 ) => {
   const device = (await read(work.db, 'users', userId))?.devices[deviceId(token)];
   if (!device) return 'dead_token';
+  await spend(work, userId, 'testPushes');
   const say = PHRASES[device.language];
   const data = { userId, role, device, collapseKey: 'test', expiresAt: null, loudness: 'normal' } as const;
   return createCourier(work, (await readOutage(work.db)) !== undefined).send(

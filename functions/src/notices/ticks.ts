@@ -1,6 +1,7 @@
 import type { Firestore, Query } from 'firebase-admin/firestore';
 import pMap from 'p-map';
 import type { Cleaning } from '@domain/cleaning';
+import { calendarNotice } from '@domain/feeds/sync';
 import { present, unique } from '@domain/lists';
 import type { ReminderKind } from '@domain/notices/kinds';
 import { createNotice, type OutboxEntry } from '@domain/notices/outbox';
@@ -13,7 +14,7 @@ import {
   tickTime,
 } from '@domain/notices/reminders';
 import { cleaningIn, subjectOf } from '@domain/notices/subject';
-import { dayOf, type Instant, instantOf, MINUTE, timeOf } from '@domain/time';
+import { addDays, type Day, dayOf, type Instant, instantOf, MINUTE, timeOf } from '@domain/time';
 import { pages, read, readable, readMany, table, type Versioned } from '../data/collections';
 import { retryLostRaces } from '../data/races';
 import { passOver } from '../data/unreadable';
@@ -61,6 +62,33 @@ function recordPage({ db, clock }: Services, kind: ReminderKind, cleanings: Clea
       present(sound.map((cleaning) => missingPart(kind, cleaning, stored.get(idOf(cleaning)), now))),
     );
   });
+}
+
+/** Has the evening push name each place whose calendar is still failing, whether or not it has a cleaning on `date`. */
+async function recordFailingCalendars(
+  { db, clock }: Services,
+  date: Day,
+  take: (recorded: Recorded) => Promise<unknown>,
+): Promise<void> {
+  const idOf = (accommodationId: string): string => `${accommodationId}_${date}_calendar`;
+  for await (const page of pages(table(db, 'feeds').where('alerted', '==', true))) {
+    const ids = page.map(({ id }) => id);
+    const [places, stored] = await Promise.all([
+      readMany(db, 'accommodations', ids),
+      readMany(db, 'outbox', ids.map(idOf)),
+    ]);
+    const owed = [...places.values()].filter(
+      ({ value: { id } }) => !stored.has(idOf(id)) && !stored.unreadable.includes(idOf(id)),
+    );
+    await take(
+      await saveNotices(
+        db,
+        owed.map(({ value }) =>
+          calendarNotice(idOf(value.id), value, 'calendar_still_down', date, clock.now()),
+        ),
+      ),
+    );
+  }
 }
 
 interface Scan {
@@ -123,6 +151,7 @@ export async function recordReminders(
         ),
       { concurrency: PAGES_AT_ONCE, stopOnError: false },
     );
+    if (kind === 'day_before') await recordFailingCalendars(services, addDays(dayOf(now), 1), take);
     await table(db, 'reminderTicks').doc(id).set({ scannedAt: now });
   }
 }

@@ -30,6 +30,7 @@ function nextState({ schedule, state, databaseNow }: LoadedSchedule): ScheduleSt
     managerIds: unique(schedule.cleanings.filter(isOpen).flatMap(managersOf)).sort(),
     teamIds: schedule.teamIds,
     terms: schedule.terms,
+    arrivals: schedule.arrivals,
     unreached: [],
     doubted: unique([...(state?.value.doubted ?? []), ...schedule.doubts.keys()]).filter(
       (date) => date >= schedule.today,

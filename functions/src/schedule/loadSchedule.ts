@@ -65,7 +65,12 @@ export async function loadSchedule(
   }
 
   const { hostId, dedicatedManagerId, backupManagerId } = place.value;
-  const { teamIds = [], terms = { fees: {}, handovers: [] }, access = NO_ACCESS } = state?.value ?? {};
+  const {
+    teamIds = [],
+    arrivals = [],
+    terms = { fees: {}, handovers: [] },
+    access = NO_ACCESS,
+  } = state?.value ?? {};
   const managerIds = unique(
     present([
       dedicatedManagerId,
@@ -84,6 +89,7 @@ export async function loadSchedule(
     cleanings: copies,
     teamIds,
     terms: structuredClone(terms),
+    arrivals,
     doubts: new Map(),
     now,
     today,

@@ -5,7 +5,7 @@ import { type Accommodation, HOST_FIELDS } from '@domain/place';
 import type { Change } from '../data/change';
 import { pages, readAll, table } from '../data/collections';
 import { passOver } from '../data/unreadable';
-import { syncPlace } from '../feeds/syncFeed';
+import { followArchiving } from '../feeds/actions';
 import type { Work } from '../services';
 import { changeSchedule } from './changeSchedule';
 
@@ -32,7 +32,7 @@ export const assignDue = (work: Work): Promise<void> =>
 export async function followPlace(work: Work, { before, after }: Change<Accommodation>): Promise<void> {
   if (!after || HOST_FIELDS.every((field) => isDeepStrictEqual(before?.[field], after[field]))) return;
   const { id, hostId, saveId } = after;
-  if (before?.archived && !after.archived) await syncPlace(work, id);
+  if (before && before.archived !== after.archived) await followArchiving(work, after);
   if (!saveId || saveId === before?.saveId) return changeSchedule(work, id);
 
   // The first place of a save acts for them all, so that each person gets one push.

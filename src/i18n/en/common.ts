@@ -101,7 +101,7 @@ export const common = {
     already_done: 'This cleaning is already finished.',
     past_date: 'That date has passed. Choose today or later.',
     archived: 'This place is archived. Restore it first.',
-    no_feed: 'This place has no calendar linked.',
+    no_feed: 'Paste a calendar link first.',
     manager_unavailable: 'That manager is no longer available.',
     too_early: 'A cleaning cannot start before its date.',
     needs_before_photo: 'At least one before photo is needed.',
@@ -117,5 +117,9 @@ export const common = {
     too_many_cleanings: 'A place takes at most 400 coming cleanings added by hand.',
     follows_stay: 'This cleaning follows its booking. Change the checkout on the platform.',
     no_backup: 'This place has no other manager who is free that day. Reassign it instead.',
+    feed_exists: 'That calendar is already linked.',
+    too_many_feeds: 'A place can have six calendars. Remove one to add another.',
+    hourly_limit: 'That has been done too often this hour. Try again later.',
+    daily_limit: 'The daily limit for that has been reached. Try again tomorrow.',
   },
 };

@@ -102,7 +102,7 @@ export const common: typeof english = {
     already_done: '이미 끝난 청소예요.',
     past_date: '지난 날짜예요. 오늘 이후를 선택해 주세요.',
     archived: '보관된 숙소예요. 먼저 복원해 주세요.',
-    no_feed: '연결된 캘린더가 없어요.',
+    no_feed: '먼저 캘린더 링크를 붙여 넣어 주세요.',
     manager_unavailable: '더 이상 선택할 수 없는 매니저예요.',
     too_early: '청소 날짜 전에는 시작할 수 없어요.',
     needs_before_photo: '청소 전 사진이 한 장 이상 필요해요.',
@@ -118,5 +118,9 @@ export const common: typeof english = {
     too_many_cleanings: '직접 추가하는 청소는 숙소마다 400건까지예요.',
     follows_stay: '예약에 따라 잡힌 청소예요. 예약 플랫폼에서 체크아웃 날짜를 바꿔 주세요.',
     no_backup: '그날 가능한 다른 매니저가 없어요. 매니저를 변경해 주세요.',
+    feed_exists: '이미 연결된 캘린더예요.',
+    too_many_feeds: '캘린더는 숙소마다 6개까지예요. 더 추가하려면 하나를 해제해 주세요.',
+    hourly_limit: '한 시간에 가능한 횟수를 넘었어요. 잠시 후 다시 시도해 주세요.',
+    daily_limit: '하루에 가능한 횟수를 넘었어요. 내일 다시 시도해 주세요.',
   },
 };
