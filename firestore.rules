@@ -187,6 +187,10 @@ service cloud.firestore {
       allow read: if isPartyTo(resource.data) || isMe(resource.data.secondId) || isMe(resource.data.expectedId);
     }
 
+    match /offeredRuns/{offerId} {
+      allow get: if resource == null ? hasRole('manager') : isPartyTo(resource.data);
+    }
+
     match /runs/{cleaningId} {
       allow get: if isPartyTo(stored('cleanings', cleaningId));
     }
@@ -210,20 +214,45 @@ service cloud.firestore {
       allow read: if isActive() && me() in resource.data.memberIds;
 
       match /messages/{messageId} {
-        allow read: if isMember();
-        allow create: if isMember() && hasExactly(messageId, ['senderId', 'senderName', 'text', 'photoId', 'sentAt'])
+        function isWithin(span) {
+          return (span.from == 0 || resource.data.sentAt >= timestamp.value(span.from))
+            && (span.to == null || resource.data.sentAt < timestamp.value(span.to));
+        }
+
+        // The host reads the whole thread, and a manager what was written while she was a member.
+        function wasThere(thread) {
+          return me() == thread.memberIds[0] || isWithin(thread.spans[me()][0])
+            || isWithin(thread.spans[me()][1]) || isWithin(thread.spans[me()][2]);
+        }
+
+        allow read: if isMember() && wasThere(stored('threads', threadId));
+        allow get: if isMember() && resource == null;
+        allow create: if isMember() && incoming().id == messageId
+          && incoming().keys().hasOnly(['id', 'senderId', 'senderName', 'text', 'photoId', 'sentAt', 'writtenAt'])
+          && incoming().get('writtenAt', 0) is int
           && incoming().senderId == me() && incoming().senderName == stored('users', me()).displayName
           && incoming().sentAt == request.time
           && ((isText(incoming().text, 1, 2000) && incoming().photoId == null) || (incoming().text == null && isId(incoming().photoId)));
       }
     }
 
+    match /readMarks/{markId} {
+      allow get: if isActive() && markId.split('_')[markId.split('_').size() - 1] == me();
+      allow list: if isMe(resource.data.userId);
+      allow create, update: if isMe(incoming().userId) && markId == incoming().threadId + '_' + me()
+        && me() in stored('threads', incoming().threadId).memberIds
+        && hasExactly(markId, ['userId', 'threadId', 'readAt', 'openUntil'])
+        && incoming().readAt is int && incoming().openUntil is int;
+    }
+
     match /outsideCleanings/{id} {
       function isValidOutside() {
-        return hasExactly(id, ['managerId', 'date', 'placeText', 'fee']) && incoming().managerId == me()
+        return incoming().keys().hasOnly(['id', 'managerId', 'date', 'placeText', 'fee', 'cleaningId'])
+          && incoming().id == id && incoming().managerId == me() && isId(incoming().get('cleaningId', 'none'))
           && isDay(incoming().date) && isText(incoming().placeText, 1, 100) && isFee(incoming().fee);
       }
 
+      allow get: if resource == null && hasRole('manager');
       allow read, delete: if isMe(resource.data.managerId);
       allow create: if hasRole('manager') && isValidOutside();
       allow update: if isMe(resource.data.managerId) && isValidOutside();
@@ -245,6 +274,7 @@ service cloud.firestore {
         return posting.status == 'open' && posting.hostId == incoming().hostId && posting.hostId != me();
       }
 
+      allow get: if isMe(applicationId.split('_')[1]);
       allow read: if isPartyTo(resource.data);
       allow create: if hasRole('manager') && applicationId == incoming().postingId + '_' + me()
         && hasExactly(applicationId, ['postingId', 'hostId', 'managerId', 'status', 'message', 'createdAt'])

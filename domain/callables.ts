@@ -8,7 +8,7 @@ import { LANGUAGES } from './language';
 import type { DeviceResult } from './notices/attempts';
 import { MAX_LINKS_PER_CALL, photoTarget } from './photo';
 import { SLOTS } from './place';
-import { MAX_STEPS_PER_CALL, type Run, runStep } from './run';
+import { MAX_STEPS_PER_CALL, type Run, runSchema, runStep } from './run';
 
 export const FUNCTIONS_REGION = 'asia-northeast3';
 
@@ -46,6 +46,8 @@ export const CALLABLE_INPUTS = {
   answerRequest: z.object({ cleaningId: id, date: day, answer: z.enum(['accept', 'decline']) }),
   sayOnMyWay: z.object({ cleaningId: id, date: day }),
   recordRun: z.object({ cleaningId: id, date: day, steps: z.array(runStep).min(1).max(MAX_STEPS_PER_CALL) }),
+  offerRun: z.object({ offerId: id, cleaningId: id, date: day, run: runSchema }),
+  judgeRun: z.object({ offerId: id, take: z.boolean() }),
   uploadPhoto: z.object({ photoId: id, target: photoTarget, base64: z.string() }),
   photoLinks: z.object({ photoIds: z.array(id).min(1).max(MAX_LINKS_PER_CALL) }),
   chooseApplicant: z.object({
@@ -63,6 +65,8 @@ interface Results {
   syncNow: { error: SyncError | null };
   previewCalendar: { error: SyncError } | Pick<LinkedCalendar, 'platform' | 'checkouts'>;
   recordRun: Run;
+  /** The photos whose bytes the server lacks. */
+  offerRun: string[];
   sendTestPush: DeviceResult;
   /** Links by photo id, without the photos that the caller may not see. */
   photoLinks: Record<string, string>;

@@ -1,11 +1,12 @@
-import { z } from 'zod';
+import type { z } from 'zod';
 import { profileSchema, settlementAccountSchema, userSchema } from './account';
-import { messageSchema, type Thread } from './chat';
+import { messageSchema, readMarkSchema, threadSchema } from './chat';
 import { cleaningSchema } from './cleaning';
 import { outsideCleaningSchema } from './earnings';
 import { feedSchema, syncRoundSchema } from './feeds/feed';
 import { bookingSchema } from './feeds/stays';
 import { inboxRowSchema, outboxEntrySchema } from './notices/outbox';
+import { offeredRunSchema } from './offeredRun';
 import {
   accessInfoSchema,
   accommodationSchema,
@@ -35,11 +36,13 @@ export const DOCUMENTS = {
   bookings: bookingSchema,
   cleanings: cleaningSchema,
   runs: runSchema,
+  offeredRuns: offeredRunSchema,
   outbox: outboxEntrySchema,
   inbox: inboxRowSchema,
   questions: questionSchema,
   relations: relationSchema,
-  threads: z.custom<Thread>(),
+  threads: threadSchema,
+  readMarks: readMarkSchema,
   messages: messageSchema,
   outsideCleanings: outsideCleaningSchema,
   jobPostings: postingSchema,

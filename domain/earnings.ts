@@ -2,7 +2,6 @@ import { z } from 'zod';
 import type { Cleaning } from './cleaning';
 import { day, feeText, id, requiredText } from './fields';
 import { reference } from './stored';
-import { type Month, monthOf } from './time';
 
 export const outsideCleaningForm = z.object({ id, date: day, placeText: requiredText(100), fee: feeText });
 
@@ -11,12 +10,22 @@ export const outsideCleaningSchema = z.object({
   managerId: reference,
   date: day,
   placeText: z.string(),
+  /** The cleaning whose interrupted run it stands for. It then has that run's id. */
+  cleaningId: reference.optional(),
   fee: z.int(),
 });
 export type OutsideCleaning = z.output<typeof outsideCleaningSchema>;
 
-export function monthlyTotal(month: Month, cleanings: Cleaning[], outside: OutsideCleaning[]): number {
-  return [...cleanings.filter(({ status }) => status === 'done'), ...outside]
-    .filter(({ date }) => monthOf(date) === month)
-    .reduce((total, { fee }) => total + fee, 0);
+export type Earning = Cleaning | OutsideCleaning;
+
+/** The latest first. An outside cleaning that stands for an interrupted run is left out once the host has credited that work. */
+export function earningsOf(cleanings: Cleaning[], outside: OutsideCleaning[]): Earning[] {
+  const done = cleanings.filter(({ status }) => status === 'done');
+  const isCredited = (work: OutsideCleaning): boolean =>
+    done.some(({ id, date }) => id === work.id || (id === work.cleaningId && date === work.date));
+  return [...done, ...outside.filter((work) => !isCredited(work))].sort((a, b) =>
+    b.date.localeCompare(a.date),
+  );
 }
+
+export const totalOf = (earnings: Earning[]): number => earnings.reduce((total, { fee }) => total + fee, 0);

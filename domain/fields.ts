@@ -18,6 +18,7 @@ export const FIELD_ERRORS = [
   'feed_url',
   'account_number',
   'too_many',
+  'done_or_not',
 ] as const;
 export type FieldError = (typeof FIELD_ERRORS)[number];
 

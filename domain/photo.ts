@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { day, id } from './fields';
-import { instant, reference } from './stored';
+import { instant, orNull, reference } from './stored';
 import { MINUTE } from './time';
 
 const LONG_EDGE = 1600;
@@ -32,6 +32,8 @@ export const photoSchema = z.object({
   /** False until the bytes are in the store. */
   stored: z.boolean(),
   uploadedAt: instant,
+  /** When to look whether anything shows it. Null once something does for good. */
+  checkAt: orNull(instant),
 });
 export type Photo = z.output<typeof photoSchema>;
 

@@ -17,6 +17,7 @@ export const REFUSAL_REASONS = [
   'not_accepted',
   'not_started',
   'already_done',
+  'already_offered',
   'past_date',
   'too_far_ahead',
   'too_many_cleanings',
@@ -36,12 +37,17 @@ export const REFUSAL_REASONS = [
   'photo_broken',
   'photo_too_large',
   'posting_closed',
+  'left_thread',
 ] as const;
 export type RefusalReason = (typeof REFUSAL_REASONS)[number];
 
 /** A request that was understood and turned down. Sending it again unchanged will not help. */
 export class Refusal extends Error {
-  constructor(readonly reason: RefusalReason) {
+  /** `stepId` names the step of a run that was turned down. */
+  constructor(
+    readonly reason: RefusalReason,
+    readonly stepId: string | null = null,
+  ) {
     super(reason);
     this.name = 'Refusal';
   }

@@ -16,7 +16,7 @@ import { instant } from './stored';
 export const MAX_PHOTOS_PER_KIND = 20;
 
 export const answerForm = z
-  .object({ done: z.boolean(), note: optionalText(300) })
+  .object({ done: z.boolean(because('done_or_not')), note: optionalText(300) })
   .refine(({ done, note }) => done || note !== '', { path: ['note'], ...because('required') });
 export type Answer = z.output<typeof answerForm>;
 
@@ -26,6 +26,8 @@ const action = z.discriminatedUnion('type', [
     photoId: id,
     kind: z.enum(RUN_PHOTO_KINDS),
     zone: zoneName.nullable(),
+    /** Whether its bytes follow, so that a store that is down holds up no start. */
+    pending: z.boolean().optional(),
   }),
   z.object({ type: z.literal('removePhoto'), photoId: id }),
   z.object({ type: z.literal('start'), checklist: z.array(checklistLine).max(MAX_CHECKLIST_ITEMS) }),
@@ -60,7 +62,7 @@ export const runSchema = z.object({
   shortages: z.record(id, z.object({ name: supplyName, missingQty: z.int() })),
   photos: z.array(runPhoto).max(2 * MAX_PHOTOS_PER_KIND),
   /** The latest steps applied, so that one sent again is known. */
-  stepIds: z.array(id),
+  stepIds: z.array(id).max(2 * MAX_STEPS_PER_CALL),
   /** How many steps have been applied. */
   revision: z.int(),
 });
@@ -157,7 +159,7 @@ function changesOf(run: Run, { action: next, at }: RunStep): Partial<Run> {
 export function applyStep(run: Run, step: RunStep): Run {
   if (run.stepIds.includes(step.id)) return run;
   const reason = obstacle(run, step.action);
-  if (reason) throw new Refusal(reason);
+  if (reason) throw new Refusal(reason, step.id);
   return {
     ...run,
     ...changesOf(run, step),

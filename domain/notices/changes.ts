@@ -48,7 +48,7 @@ function backingOut(change: CleaningChange): NoticeKind | null {
 function hostNews(change: CleaningChange): NoticeKind | null {
   const { before, after, actorId } = change;
   if (after.status === 'cancelled') return before && after.cancelReason === 'stay_gone' ? 'cancelled' : null;
-  if (after.status === 'done') return actorId === after.hostId && after.closedByHost ? null : 'finished';
+  if (after.status === 'done') return actorId === after.hostId ? null : 'finished';
   if (after.status === 'in_progress' && before?.status !== 'in_progress' && !tookStep(change, 'overdue'))
     return 'started';
   if (isNewlyAccepted(change)) return after.hostAlerted ? 'covered' : null;

@@ -23,6 +23,7 @@ import {
   reassignCleaning,
   sayOnMyWay,
 } from './cleanings/actions';
+import { judgeRun, offerRun } from './cleanings/offeredRuns';
 import { recordRun } from './cleanings/recordRun';
 import { read } from './data/collections';
 import { isMigrated } from './data/format';
@@ -61,6 +62,8 @@ const ACTIONS: { [Name in CallableName]: [Audience, Handler<Name>] } = {
   sayOnMyWay: ['manager', sayOnMyWay],
   answerRequest: ['manager', answerRequest],
   recordRun: ['manager', recordRun],
+  offerRun: ['manager', offerRun],
+  judgeRun: ['host', judgeRun],
   uploadPhoto: ['member', uploadPhoto],
   photoLinks: ['member', photoLinks],
   chooseApplicant: ['host', chooseApplicant],
@@ -120,7 +123,7 @@ export async function act(services: Services, userId: string | undefined, data: 
     return await perform(services, userId, name, input);
   } catch (error) {
     if (!(error instanceof Refusal)) throw error;
-    const { reason } = error;
-    throw new HttpsError(CODES[reason] ?? 'failed-precondition', reason, { reason });
+    const { reason, stepId } = error;
+    throw new HttpsError(CODES[reason] ?? 'failed-precondition', reason, { reason, stepId });
   }
 }

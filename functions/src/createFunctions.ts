@@ -6,7 +6,7 @@ import { FUNCTIONS_REGION } from '@domain/callables';
 import { followUser } from './accounts/followUser';
 import { purgeAccounts } from './accounts/purge';
 import { act } from './act';
-import { noteLastMessage } from './chat/lastMessage';
+import { followMessage } from './chat/followMessage';
 import { changeOf } from './data/change';
 import { isMigrated } from './data/format';
 import { passOver } from './data/unreadable';
@@ -67,7 +67,7 @@ export function createFunctions(services: () => Services): Functions {
     ),
     onMessageSent: onDocumentCreated(
       { ...trigger, document: 'threads/{threadId}/messages/{id}' },
-      ({ params }) => work(noteLastMessage, params.threadId),
+      ({ params }) => work(followMessage, params.threadId, params.id),
     ),
   };
 }

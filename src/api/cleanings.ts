@@ -1,5 +1,6 @@
 import type { Role } from '@domain/account';
 import { byStartTime, type Cleaning, OPEN, TROUBLES } from '@domain/cleaning';
+import type { OfferedRun } from '@domain/offeredRun';
 import type { Run } from '@domain/run';
 import { addDays, type Day, type Month } from '@domain/time';
 import type { Source } from '@/store/live';
@@ -93,6 +94,9 @@ export const runSource = ({ id, requestedAt }: Cleaning): Source<Run | null> => 
   isNewer: (known, arriving) => (known?.revision ?? 0) > (arriving?.revision ?? 0),
 });
 
+export const offeredRunSource = (offerId: string): Source<OfferedRun | null> =>
+  documentSource('offeredRuns', offerId);
+
 export const addCleaning = serverAction('addCleaning');
 export const reassignCleaning = serverAction('reassignCleaning');
 export const cancelCleaning = serverAction('cancelCleaning');
@@ -102,3 +106,6 @@ export const askBackup = serverAction('askBackup');
 export const markDone = serverAction('markDone');
 export const sayOnMyWay = serverAction('sayOnMyWay');
 export const recordRun = serverAction('recordRun');
+
+export const offerRun = serverAction('offerRun');
+export const judgeRun = serverAction('judgeRun');

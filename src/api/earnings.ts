@@ -16,10 +16,20 @@ export const outsideMonthSource = (managerId: string, month: Month): Source<Outs
 export const settlementSource = (managerId: string): Source<SettlementAccount | null> =>
   documentSource('settlementAccounts', managerId);
 
-export const saveOutsideCleaning = (fields: Omit<OutsideCleaning, 'managerId'>): Promise<void> =>
-  write((batch) => batch.set(ref('outsideCleanings', fields.id), { ...fields, managerId: currentUser().id }));
+export const outsideSource = (id: string): Source<OutsideCleaning | null> =>
+  documentSource('outsideCleanings', id);
+
+/** Of a stored one, only the given fields change. */
+export const saveOutsideCleaning = (id: string, fields: Partial<OutsideCleaning>): Promise<void> =>
+  write((transaction) =>
+    transaction.set(
+      ref('outsideCleanings', id),
+      { ...fields, id, managerId: currentUser().id },
+      { merge: true },
+    ),
+  );
 
 export const removeOutsideCleaning = (id: string): Promise<void> =>
-  write((batch) => batch.delete(ref('outsideCleanings', id)));
+  write((transaction) => transaction.delete(ref('outsideCleanings', id)));
 
 export const saveSettlementAccount = serverAction('saveSettlementAccount');

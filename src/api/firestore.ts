@@ -10,32 +10,44 @@ import {
   type OrderByDirection,
   query,
   type QuerySnapshot,
+  runTransaction,
+  type Transaction,
   where,
   type WhereFilterOp,
-  writeBatch,
-  type WriteBatch,
 } from 'firebase/firestore';
 import pTimeout from 'p-timeout';
 import type { z } from 'zod';
 import { collectionPath, type Documents, DOCUMENTS } from '@domain/documents';
 import { present } from '@domain/lists';
+import { RELEASE_ID } from '@domain/release';
 import { SECOND } from '@domain/time';
 import { services, type Stop } from '@/config/services';
-import { onlineNow } from '@/store/connection';
 import type { Source } from '@/store/live';
 import { LocalProblem } from './problems';
 
 export const ref = (path: string, id: string): DocumentReference => doc(services().firebase.db, path, id);
 
-export const withinPatience = <T>(request: Promise<T>): Promise<T> =>
-  pTimeout(request, { milliseconds: 15 * SECOND });
+const PATIENCE = 15 * SECOND;
 
-/** Saves in one atomic batch. Offline, Firestore would hold the batch in memory and never answer, so it is refused. */
-export async function write(fill: (batch: WriteBatch) => unknown): Promise<void> {
-  if (!onlineNow()) throw new LocalProblem('offline');
-  const batch = writeBatch(services().firebase.db);
-  fill(batch);
-  await withinPatience(batch.commit());
+export const withinPatience = <T>(request: Promise<T>): Promise<T> =>
+  pTimeout(request, { milliseconds: PATIENCE });
+
+/**
+ * Saves all or nothing. Unlike a batch, a transaction is not kept to be sent later. It begins with a read, so that
+ * over a line that hangs nothing is on its way by the time that the user is told so.
+ */
+export async function write(fill: (transaction: Transaction) => unknown): Promise<void> {
+  let isOver = false;
+  const attempt = runTransaction(
+    services().firebase.db,
+    async (transaction) => {
+      await transaction.get(ref('release', RELEASE_ID));
+      await fill(transaction);
+      if (isOver) throw new LocalProblem('timed_out');
+    },
+    { maxAttempts: 1 },
+  );
+  await withinPatience(attempt).finally(() => (isOver = true));
 }
 
 const WITH_METADATA = { includeMetadataChanges: true };
@@ -46,7 +58,8 @@ function observer<Snapshot extends DocumentSnapshot | QuerySnapshot, T>(
   ...[next, fail]: Parameters<Source<T>['listen']>
 ): { next(snapshot: Snapshot): void; error(error: FirestoreError): void } {
   return {
-    next: (snapshot) => (snapshot.metadata.fromCache ? undefined : next(read(snapshot))),
+    next: (snapshot) =>
+      snapshot.metadata.fromCache || snapshot.metadata.hasPendingWrites ? undefined : next(read(snapshot)),
     error: ({ code }) => fail(code === 'permission-denied' ? 'denied' : 'broken'),
   };
 }
@@ -67,6 +80,7 @@ export function documentSource<Name extends keyof Documents>(
   const read = (snapshot: DocumentSnapshot): Documents[Name] | null => parse(name, snapshot);
   return {
     key: `${name}/${id}`,
+    restore: (kept) => SCHEMAS[name].nullable().parse(kept),
     listen: (...handlers) => onSnapshot(ref(name, id), WITH_METADATA, observer(read, ...handlers)),
   };
 }
@@ -91,6 +105,7 @@ export function listSource<Name extends keyof Documents>(
     present(snapshot.docs.map((document) => parse(name, document)));
   return {
     key: `${path}?${JSON.stringify(selection)}`,
+    restore: (kept) => SCHEMAS[name].array().parse(kept),
     listen(...handlers) {
       const selected = query(
         collection(services().firebase.db, path),
@@ -105,17 +120,25 @@ export function listSource<Name extends keyof Documents>(
 
 export const mapSource = <From, To>(source: Source<From>, convert: (value: From) => To): Source<To> => ({
   key: source.key,
+  restore: (kept) => convert(source.restore(kept)),
   listen: (next, fail) => source.listen((value) => next(convert(value)), fail),
 });
 
-/** Reports whether the server is answering, by whether a document that is listened to anyway is in step with it. */
-export const watchReachable = (userId: string, report: (reachable: boolean) => void): (() => void) =>
-  onSnapshot(
-    ref('users', userId),
-    WITH_METADATA,
-    ({ metadata }) => report(!metadata.fromCache),
-    () => report(true),
-  );
+/** The lists of several sources end to end, once all have answered. */
+export const joinSources = <T>(sources: Source<T[]>[]): Source<T[]> => ({
+  key: sources.map(({ key }) => key).join(),
+  restore: (kept) => sources[0]?.restore(kept) ?? [],
+  listen(next, fail) {
+    const lists: (T[] | undefined)[] = sources.map(() => undefined);
+    const stops = sources.map((source, index) =>
+      source.listen((list) => {
+        lists[index] = list;
+        if (lists.every(Boolean)) next(present(lists).flat());
+      }, fail),
+    );
+    return () => stops.forEach((stop) => stop());
+  },
+});
 
 /** What a source holds on the server now. */
 export async function readOnce<T>(source: Source<T>): Promise<T> {

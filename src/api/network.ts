@@ -1,5 +1,7 @@
-import { disableNetwork, enableNetwork } from 'firebase/firestore';
-import { services } from '@/config/services';
+import { disableNetwork, enableNetwork, onSnapshot } from 'firebase/firestore';
+import { RELEASE_ID } from '@domain/release';
+import { services, type Stop } from '@/config/services';
+import { ref } from './firestore';
 
 /** Makes listeners reconnect now. Left alone, they sit out a backoff that has grown while offline. */
 export async function restartNetwork(): Promise<void> {
@@ -7,3 +9,12 @@ export async function restartNetwork(): Promise<void> {
   await disableNetwork(db);
   await enableNetwork(db);
 }
+
+/** Reports whether the server is answering, by whether a document that is listened to anyway is in step with it. */
+export const watchReachable = (report: (reachable: boolean) => void): Stop =>
+  onSnapshot(
+    ref('release', RELEASE_ID),
+    { includeMetadataChanges: true },
+    ({ metadata }) => report(!metadata.fromCache),
+    () => report(true),
+  );

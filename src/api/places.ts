@@ -52,29 +52,33 @@ export const placeListSource = <List extends keyof Lists>(
 
 /** Of a known place only the edited fields are written, so that a change made elsewhere meanwhile is kept. */
 export function savePlaces(rows: PlaceRow[], known: PlaceRow[]): Promise<void> {
-  return write((batch) => {
+  return write((transaction) => {
     for (const row of rows) {
       const target = ref('accommodations', row.id);
       const before: Record<string, unknown> | undefined = known.find(({ id }) => id === row.id);
       const edited = Object.entries(row).filter(([field, value]) => value !== before?.[field]);
       if (!before)
-        batch.set(
+        transaction.set(
           target,
           accommodationSchema.parse({ ...row, ...NEVER_SYNCED, hostId: currentUser().id, archived: false }),
         );
-      else if (edited.length > 0) batch.update(target, Object.fromEntries(edited));
+      else if (edited.length > 0) transaction.update(target, Object.fromEntries(edited));
     }
   });
 }
 
 export const setArchived = (accommodationId: string, archived: boolean): Promise<void> =>
-  write((batch) => batch.update(ref('accommodations', accommodationId), { archived }));
+  write((transaction) => transaction.update(ref('accommodations', accommodationId), { archived }));
 
 export const saveAccess = (id: string, access: AccessInfo): Promise<void> =>
-  write((batch) => batch.set(ref('accessInfo', id), { id, ...access, changedAt: serverTimestamp() }));
+  write((transaction) =>
+    transaction.set(ref('accessInfo', id), { id, ...access, changedAt: serverTimestamp() }),
+  );
 
 export const saveManual = (id: string, manual: Manual): Promise<void> =>
-  write((batch) => batch.set(ref('manuals', id), { id, ...manual, changedAt: serverTimestamp() }));
+  write((transaction) =>
+    transaction.set(ref('manuals', id), { id, ...manual, changedAt: serverTimestamp() }),
+  );
 
 /** Replaces the `stored` items by `items`, in their order. */
 export function savePlaceList<List extends keyof Lists>(
@@ -85,8 +89,8 @@ export function savePlaceList<List extends keyof Lists>(
 ): Promise<void> {
   const path = collectionPath(list, accommodationId);
   const keptIds = new Set(items.map(({ id }) => id));
-  return write((batch) => {
-    items.forEach((item, order) => batch.set(ref(path, item.id), { ...item, order }));
-    for (const { id } of stored.filter((item) => !keptIds.has(item.id))) batch.delete(ref(path, id));
+  return write((transaction) => {
+    items.forEach((item, order) => transaction.set(ref(path, item.id), { ...item, order }));
+    for (const { id } of stored.filter((item) => !keptIds.has(item.id))) transaction.delete(ref(path, id));
   });
 }

@@ -57,11 +57,11 @@ export function createPosting(fields: PostingFields, createdAt: Instant): Promis
     status: 'open',
     createdAt,
   };
-  return write((batch) => batch.set(ref('jobPostings', posting.id), posting));
+  return write((transaction) => transaction.set(ref('jobPostings', posting.id), posting));
 }
 
 export const closePosting = (postingId: string): Promise<void> =>
-  write((batch) => batch.update(ref('jobPostings', postingId), { status: 'closed' }));
+  write((transaction) => transaction.update(ref('jobPostings', postingId), { status: 'closed' }));
 
 export function applyTo({ id: postingId, hostId }: Posting, message: string): Promise<void> {
   const managerId = currentUser().id;
@@ -74,7 +74,11 @@ export function applyTo({ id: postingId, hostId }: Posting, message: string): Pr
     message,
     createdAt: services().clock.now(),
   };
-  return write((batch) => batch.set(ref('applications', application.id), application));
+  const target = ref('applications', application.id);
+  // An attempt whose reply was lost may have got through.
+  return write(
+    async (transaction) => (await transaction.get(target)).exists() || transaction.set(target, application),
+  );
 }
 
 export const chooseApplicant = serverAction('chooseApplicant');

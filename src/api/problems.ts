@@ -1,6 +1,7 @@
 import { FirebaseError } from 'firebase/app';
 import { TimeoutError } from 'p-timeout';
 import { Refusal, type RefusalReason } from '@domain/refusal';
+import { onlineNow } from '@/store/connection';
 
 const BY_CODE = {
   'auth/invalid-credential': 'wrong_login',
@@ -33,5 +34,5 @@ export function problemOf(error: unknown): Problem {
   if (error instanceof LocalProblem) return error.problem;
   if (error instanceof TimeoutError) return 'timed_out';
   const known: Partial<Record<string, Problem>> = BY_CODE;
-  return (error instanceof FirebaseError && known[error.code]) || 'unknown';
+  return (error instanceof FirebaseError && known[error.code]) || (onlineNow() ? 'unknown' : 'offline');
 }

@@ -14,4 +14,4 @@ export const questionsSource = (hostId: string, today: Day, max: number): Source
   });
 
 export const dismissQuestion = (id: string): Promise<void> =>
-  write((batch) => batch.delete(ref('questions', id)));
+  write((transaction) => transaction.delete(ref('questions', id)));

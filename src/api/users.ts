@@ -26,20 +26,22 @@ export function managersSource(area: string | null, name: string, max: number): 
 }
 
 export const saveName = (displayName: string): Promise<void> =>
-  write((batch) => batch.update(ref('users', currentUser().id), { displayName }));
+  write((transaction) => transaction.update(ref('users', currentUser().id), { displayName }));
 
 export const saveNoticeSwitch = (name: NoticeSwitch, on: boolean): Promise<void> =>
-  write((batch) => batch.update(ref('users', currentUser().id), { [`notify.${name}`]: on }));
+  write((transaction) => transaction.update(ref('users', currentUser().id), { [`notify.${name}`]: on }));
 
 export const saveDayOff = (weekday: number, off: boolean): Promise<void> =>
-  write((batch) =>
-    batch.update(ref('users', currentUser().id), { daysOff: (off ? arrayUnion : arrayRemove)(weekday) }),
+  write((transaction) =>
+    transaction.update(ref('users', currentUser().id), {
+      daysOff: (off ? arrayUnion : arrayRemove)(weekday),
+    }),
   );
 
 export function saveProfile(profile: ProfileFields): Promise<void> {
   const { id } = currentUser();
-  return write((batch) =>
-    batch
+  return write((transaction) =>
+    transaction
       .update(ref('managerProfiles', id), { ...profile, nameKey: nameKeyOf(profile.name) })
       .update(ref('users', id), { displayName: profile.name }),
   );

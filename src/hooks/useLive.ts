@@ -13,9 +13,11 @@ export function useLive<T>(source: Source<T> | null): Live<T> {
 export interface Paged<T> extends Live<T[]> {
   /** Absent while a page is loading, and once there is no more. */
   loadMore?: () => void;
+  /** How many it has asked for. */
+  limit?: number;
 }
 
-const FIRST_PAGE = 20;
+export const FIRST_PAGE = 20;
 
 /** A live list that shows its first page, and doubles each time its end is reached. */
 export function usePaged<T>(sourceOf: (limit: number) => Source<T[]>): Paged<T> {
@@ -26,6 +28,7 @@ export function usePaged<T>(sourceOf: (limit: number) => Source<T[]>): Paged<T> 
   return {
     data: error === 'denied' ? undefined : (data ?? shown),
     error,
+    limit,
     loadMore: data?.length === limit ? () => setGrown({ listKey, limit: limit * 2, shown: data }) : undefined,
   };
 }

@@ -33,8 +33,8 @@ export const regionText = (regionId: string): string => regionName(regionId, lan
 export const placeText = ({ placeName }: Pick<Cleaning, 'placeName'>): string =>
   placeName ?? PHRASES[language()].deletedPlace;
 
-export const threadText = ({ date }: Thread): string =>
-  date ? t('chat.cleaningOn', { day: dayText(date) }) : t('chat.general');
+export const threadText = ({ date, cancelled }: Thread): string =>
+  date ? t(cancelled ? 'chat.cancelledOn' : 'chat.cleaningOn', { day: dayText(date) }) : t('chat.general');
 
 export const accountText = ({ bankName, lastDigits, holderName }: SettlementAccount): string =>
   `${bankName} •••• ${lastDigits} · ${holderName}`;

@@ -1,6 +1,7 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
+import { RunFollowers } from '@/components/run/RunFollowers';
 import { MemberContext } from '@/hooks/useMember';
 import { t } from '@/i18n';
 import { ChooseRoleScreen } from '@/screens/auth/ChooseRoleScreen';
@@ -13,8 +14,8 @@ import { authScreens } from './stacks/auth';
 import { chatScreens } from './stacks/chat';
 import { earningsScreens } from './stacks/earnings';
 import { homeScreens } from './stacks/home';
-import { postingsScreens } from './stacks/postings';
 import { placesScreens } from './stacks/places';
+import { postingsScreens } from './stacks/postings';
 import { settingsScreens } from './stacks/settings';
 import { Stack } from './stacks/Stack';
 import { Tabs } from './Tabs';
@@ -26,6 +27,7 @@ export function RootNavigator(): ReactElement {
   return (
     <MemberContext value={member}>
       <StatusBar style="auto" />
+      <RunFollowers />
       <NavigationContainer
         key={stage}
         linking={member ? links : undefined}

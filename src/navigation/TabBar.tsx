@@ -4,6 +4,10 @@ import { View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Tap } from '@/components/ui/Tap';
 import { Text } from '@/components/ui/Text';
+import { UnreadDot } from '@/components/ui/UnreadDot';
+import { useActiveThreads } from '@/features/chat/useThreads';
+import { useQueue } from '@/features/queue';
+import { itemsOf } from '@/features/queue/state';
 import { t } from '@/i18n';
 import { radius, space, themedStyles } from '@/theme';
 import type { TabRoutes } from './routes';
@@ -17,6 +21,12 @@ const ICONS = {
   Settings: 'settings',
 } as const;
 
+function ChatMark(): ReactElement | null {
+  const styles = useStyles();
+  const hasRefused = useQueue(({ items }) => itemsOf(items, 'message').some(({ refusal }) => refusal));
+  return useActiveThreads().unreadIds.length > 0 || hasRefused ? <UnreadDot style={styles.unread} /> : null;
+}
+
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const styles = useStyles();
   return (
@@ -29,6 +39,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
           <Tap
             key={route.key}
             role="tab"
+            aria-label={t(`tab.${name}`)}
             aria-selected={active}
             onPress={() => navigation.navigate(name)}
             style={styles.tab}
@@ -42,6 +53,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
             >
               {t(`tab.${name}`)}
             </Text>
+            {name === 'Chats' && <ChatMark />}
             <View style={[styles.dot, active && styles.activeDot]} />
           </Tap>
         );
@@ -63,5 +75,6 @@ const useStyles = themedStyles((colors) => ({
   },
   tab: { flex: 1, alignItems: 'center', gap: 2, paddingTop: space.sm, paddingBottom: space.xs },
   dot: { width: 5, height: 5, borderRadius: radius.full },
+  unread: { position: 'absolute', top: space.xs, left: '62%' },
   activeDot: { backgroundColor: colors.primary },
 }));

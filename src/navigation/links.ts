@@ -25,6 +25,7 @@ export const links: LinkingOptions<Routes> = {
       EditCleaning: 'cleanings/:cleaningId/edit',
       Report: 'cleanings/:cleaningId/report',
       InterruptedRun: 'interrupted/:runId',
+      OfferedRun: 'offered/:offerId',
       PlaceEditor: 'places/edit',
       Place: 'places/:accommodationId',
       ChatRoom: 'chats/:threadId',

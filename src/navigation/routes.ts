@@ -22,13 +22,14 @@ export type Routes = {
   Cleaning: { cleaningId: string; inboxId?: string };
   Run: { cleaningId: string };
   InterruptedRun: { runId: string };
+  OfferedRun: { offerId: string };
   Report: { cleaningId: string };
   /** `edit` is a place's id or `all`. Without it the editor starts with one blank row. */
   PlaceEditor: { edit: string } | undefined;
   Place: { accommodationId: string; tab?: 'access' };
   ChatRoom: { threadId: string };
-  /** With an `id` it corrects that cleaning. Without, the other fields fill in a new one. */
-  OutsideCleaning: { id?: string; date: Day; placeText?: string; fee?: string };
+  /** It corrects the cleaning stored under `id`. If there is none, the other fields fill in a new one. */
+  OutsideCleaning: { cleaningId?: string; id?: string; date: Day; placeText?: string; fee?: string };
   Settlement: undefined;
   NewPosting: undefined;
   Posting: { postingId: string };

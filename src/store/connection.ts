@@ -1,21 +1,13 @@
 import { create } from 'zustand';
 
-interface Connection {
-  /** Whether the phone has a network. */
-  connected: boolean;
-  /** Whether the server answers over it. */
-  reachable: boolean;
-}
+/** Whether the server answers. The phone's own word on its network is only a cue to find out. */
+export const useConnection = create(() => ({ online: true }));
 
-export const useConnection = create<Connection>(() => ({ connected: true, reachable: true }));
+export const useOnline = (): boolean => useConnection(({ online }) => online);
 
-const isOnline = ({ connected, reachable }: Connection): boolean => connected && reachable;
-
-export const useOnline = (): boolean => useConnection(isOnline);
-
-export const onlineNow = (): boolean => isOnline(useConnection.getState());
+export const onlineNow = (): boolean => useConnection.getState().online;
 
 export const onReconnect = (listener: () => void): (() => void) =>
   useConnection.subscribe((now, before) => {
-    if (isOnline(now) && !isOnline(before)) listener();
+    if (now.online && !before.online) listener();
   });

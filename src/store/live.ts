@@ -9,6 +9,8 @@ export interface Source<T> {
   listen(next: (value: T) => void, fail: (cause: 'denied' | 'broken') => void): Stop;
   /** Whether `known` is further along than `arriving`, and so should stay. */
   isNewer?(known: T, arriving: T): boolean;
+  /** Its value from a copy kept on the phone, which an earlier version of the app may have made. Throws for one that it cannot read. */
+  restore(kept: unknown): T;
 }
 
 export interface Live<T> {

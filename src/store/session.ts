@@ -1,11 +1,13 @@
+import { z } from 'zod';
 import { create } from 'zustand';
-import type { Role, User } from '@domain/account';
+import { type Role, ROLES, type User, userSchema } from '@domain/account';
 
-export interface Member {
-  user: User;
+export const memberSchema = z.object({
+  user: userSchema,
   /** The role that the app is showing. */
-  role: Role;
-}
+  role: z.enum(ROLES),
+});
+export type Member = z.output<typeof memberSchema>;
 
 interface Session {
   stage: 'loading' | 'signedOut' | 'choosingRole' | 'ready';

@@ -1,6 +1,6 @@
 import { createDecipheriv } from 'node:crypto';
 import { describe, expect, test, vi } from 'vitest';
-import { monthlyTotal } from '@domain/earnings';
+import { earningsOf, totalOf } from '@domain/earnings';
 import { clientsOf, isAllowed } from '../support/clients';
 import { furnish } from '../support/furnish';
 import { createWorld, dump, refusalOf } from '../support/world';
@@ -140,10 +140,11 @@ describe('a host who asks for deletion', () => {
     const client = await expectReportOpens(world, world.manager);
     const { docs } = await client.collection('cleanings').where('managerId', '==', world.manager).get();
     expect(
-      monthlyTotal(
-        '2027-03',
-        docs.map((doc) => doc.data()),
-        [],
+      totalOf(
+        earningsOf(
+          docs.map((doc) => doc.data()),
+          [],
+        ),
       ),
     ).toBe(40_000);
   });

@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 import { CALLABLE_INPUTS } from '@domain/callables';
+import { emptyRun } from '@domain/run';
 import { furnish, JPEG } from '../support/furnish';
 import { createWorld, dump, refusalOf } from '../support/world';
 
@@ -46,6 +47,8 @@ function callsIn({ place, next, host, manager, thread }) {
     ],
     reassignCleaning: ['host', { cleaningId: next.id, managerId: manager }, 'not_yours'],
     cancelCleaning: ['host', { cleaningId: next.id }, 'not_yours'],
+    offerRun: ['manager', { ...cleaning, offerId: 'offer', run: emptyRun(next.id) }, 'not_yours'],
+    judgeRun: ['host', { offerId: 'offer', take: false }, 'not_yours'],
     markDone: ['host', { cleaningId: 'new', managerId: null }, 'not_yours'],
     stopWorkingWith: ['manager', { hostId: host, stopped: true }, 'not_yours'],
     unlinkFeed: ['host', { accommodationId: place }, 'not_yours'],

@@ -1,5 +1,7 @@
 import { expect, test, vi } from 'vitest';
+import { earningsOf, totalOf } from '@domain/earnings';
 import { MAX_PHOTO_BYTES } from '@domain/photo';
+import { emptyRun } from '@domain/run';
 import { finishRun, photograph, startRun, takeSteps } from '../../dev/actors';
 import { newStay } from '../../dev/standIns/calendars';
 import { furnish, JPEG } from '../support/furnish';
@@ -153,3 +155,68 @@ test('a portfolio photo is for its manager, and for hosts while the profile show
   await world.call(world.manager, 'requestDeletion', { confirmed: true });
   expect(await sees('host')).toBe(false);
 });
+
+test("a photo's bytes can follow its step, even after the finish", async () => {
+  const { attempt, upload, photo, ...world } = await setUp();
+  const pending = { type: 'photo', photoId: 'photo', kind: 'before', zone: null, pending: true };
+  expect(await attempt(pending, { type: 'start', checklist: [] })).toBeNull();
+  await attempt(await photo('after'), { type: 'finish' });
+  await upload(JPEG);
+  expect(Object.keys(await world.call(world.host, 'photoLinks', { photoIds: ['photo'] }))).toEqual(['photo']);
+});
+
+test('uploads that no step names count towards the twenty, and a header alone is no image', async () => {
+  const { photo, upload, media } = await setUp();
+  await Promise.allSettled(Array.from({ length: 30 }, () => photo('before')));
+  expect(media.files.size).toBeLessThanOrEqual(20);
+  const disguised = Buffer.concat([Buffer.from(JPEG, 'base64').subarray(0, 200), Buffer.alloc(5000, 'text')]);
+  expect(await refusalOf(upload(disguised.toString('base64')))).toBe('photo_broken');
+});
+
+test('a manager is told when the host leaves mid-run, and can still record the work', async () => {
+  const world = await setUp();
+  await startRun(world, world.cleaning);
+  await world.call(world.host, 'requestDeletion', { confirmed: true });
+  await finishRun(world, world.cleaning);
+  expect(world.titlesTo(world.manager).at(-1)).toBe('The host has deleted their account');
+  expect(await world.cleanings()).toMatchObject([{ status: 'done' }]);
+});
+
+test.each([
+  ['reassigned', (world) => world.reassign(world.cleaning, world.backup), ['done']],
+  ['cancelled', (world) => world.cancel(world.cleaning), ['done']],
+  [
+    'moved',
+    (world) => world.call(world.host, 'editCleaning', { cleaningId: world.cleaning.id, date: '2027-03-04' }),
+    ['done', 'requested'],
+  ],
+])(
+  'the run of a cleaning that was %s meanwhile can be taken as the report, and counts once',
+  async (_name, change, statuses) => {
+    const world = await setUp();
+    await change(world);
+    const { id: cleaningId, date } = world.cleaning;
+    const run = {
+      ...emptyRun(cleaningId),
+      photos: [{ id: 'photo', kind: 'before', zone: null, takenAt: 1 }],
+      shortages: { soap: { name: 'Soap', missingQty: 1 } },
+    };
+    const offer = (managerId) =>
+      world.call(managerId, 'offerRun', { offerId: 'work', cleaningId, date, run });
+    expect(await refusalOf(offer(world.backup))).toBe('not_yours');
+    expect([await offer(world.manager), await world.upload(JPEG).then(() => offer(world.manager))]).toEqual([
+      ['photo'],
+      [],
+    ]);
+    expect(
+      world.titlesTo(world.host).filter((title) => title === 'A place may be clean already'),
+    ).toHaveLength(1);
+
+    for (const _twice of [1, 2]) await world.call(world.host, 'judgeRun', { offerId: 'work', take: true });
+    const cleanings = await world.cleanings();
+    expect(cleanings).toMatchObject(statuses.map((status) => ({ status, managerId: world.manager })));
+    expect(await world.read('runs', cleanings[0].id)).toMatchObject({ shortages: run.shortages });
+    expect(totalOf(earningsOf(cleanings, [{ id: 'work', cleaningId, date, fee: 40_000 }]))).toBe(40_000);
+    expect(await world.all('questions')).toEqual([]);
+  },
+);

@@ -62,8 +62,8 @@ export async function furnish(world) {
     await db
       .doc(`threads/${thread}/messages/${id}`)
       .create({ id, senderId, senderName, text: null, photoId: id, sentAt: FieldValue.serverTimestamp() });
+    await world.functions.onMessageSent.run({ params: { threadId: thread, id } });
   }
-  await world.functions.onMessageSent.run({ params: { threadId: thread } });
 
   await call(manager, 'uploadPhoto', { photoId: 'portfolio', target: { kind: 'portfolio' }, base64: JPEG });
   await db.doc(`managerProfiles/${manager}`).update({ portfolioIds: ['portfolio'] });

@@ -1,11 +1,11 @@
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { monthlyTotal } from '@domain/earnings';
+import { earningsOf, totalOf } from '@domain/earnings';
 import { createNotice } from '@domain/notices/outbox';
 import { reminderStatus } from '@domain/notices/reminders';
 import { subjectOf } from '@domain/notices/subject';
 import { wordNotice } from '@domain/notices/wording';
-import { dayOf, instantOf, MINUTE, timeOf } from '@domain/time';
+import { dayOf, instantOf, MINUTE, monthOf, timeOf } from '@domain/time';
 import { scheduleWith, seoul } from '../support/schedule';
 
 test("Seoul dates and times agree with the system's zone database", () => {
@@ -33,10 +33,14 @@ test("a month's total counts its done and outside cleanings, and no others", () 
     { date: '2026-09-11', status: 'cancelled', fee: 4 },
   ];
   expect(
-    monthlyTotal('2026-09', cleanings, [
-      { date: '2026-09-15', fee: 30_000 },
-      { date: '2025-09-15', fee: 8 },
-    ]),
+    totalOf(
+      earningsOf(
+        cleanings
+          .filter(({ date }) => monthOf(date) === '2026-09')
+          .map((each) => ({ ...each, id: each.date })),
+        [{ id: 'outside', date: '2026-09-15', fee: 30_000 }],
+      ),
+    ),
   ).toBe(110_000);
 });
 

@@ -33,6 +33,7 @@ async function purgeHost(services: Services, userId: string): Promise<void> {
     await forEach(table(db, 'threads').where('accommodationId', '==', place.ref.id), async (thread) => {
       await removePhotos(services, 'target.threadId', thread.ref.id);
       await deleteAll(thread.ref.collection('messages'));
+      await deleteAll(table(db, 'readMarks').where('threadId', '==', thread.ref.id));
       await thread.ref.delete();
     });
     for (const name of ['checklist', 'supplies']) await deleteAll(place.ref.collection(name));
@@ -42,7 +43,14 @@ async function purgeHost(services: Services, userId: string): Promise<void> {
     }
     await batch.commit();
   });
-  for (const name of ['bookings', 'applications', 'jobPostings', 'questions', 'relations'] as const) {
+  for (const name of [
+    'bookings',
+    'applications',
+    'jobPostings',
+    'questions',
+    'relations',
+    'offeredRuns',
+  ] as const) {
     await deleteAll(table(db, name).where('hostId', '==', userId));
   }
 
@@ -98,7 +106,10 @@ async function purgeManager(services: Services, userId: string): Promise<void> {
       : removeCleaning(services, doc.value),
   );
   await forgetOnCleanings(services, userId);
-  for (const name of ['outsideCleanings', 'applications', 'relations'] as const) {
+  await forEach(table(db, 'offeredRuns').where('managerId', '==', userId), ({ ref }) =>
+    table(db, 'questions').doc(ref.id).delete(),
+  );
+  for (const name of ['outsideCleanings', 'applications', 'relations', 'offeredRuns'] as const) {
     await deleteAll(table(db, name).where('managerId', '==', userId));
   }
 }
@@ -117,6 +128,8 @@ async function purge(services: Work, userId: string): Promise<void> {
       : removePhoto(services, doc.value),
   );
   const threads = table(db, 'threads');
+  for (const field of ['spans', 'told'])
+    await updateAll(threads.orderBy(`${field}.${userId}`), { [`${field}.${userId}`]: FieldValue.delete() });
   await deleteAll(db.collectionGroup('messages').where('senderId', '==', userId));
   await updateAll(threads.where('lastMessage.senderId', '==', userId), { lastMessage: FieldValue.delete() });
   await updateAll(threads.where('memberIds', 'array-contains', userId), {
@@ -125,7 +138,8 @@ async function purge(services: Work, userId: string): Promise<void> {
   for (const name of ['outbox', 'inbox'] as const)
     await deleteAll(table(db, name).where('people', 'array-contains', userId));
 
-  await deleteAll(table(db, 'quotas').where('userId', '==', userId));
+  for (const name of ['quotas', 'readMarks'] as const)
+    await deleteAll(table(db, name).where('userId', '==', userId));
 
   const { errors } = await auth.deleteUsers([userId]);
   if (errors[0]) throw new Error(errors[0].error.message);

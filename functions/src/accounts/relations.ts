@@ -3,6 +3,7 @@ import { createNotice } from '@domain/notices/outbox';
 import { Refusal } from '@domain/refusal';
 import { relationId } from '@domain/relation';
 import type { Handler } from '../callable';
+import { leaveThreads } from '../chat/leaveThreads';
 import { read, readVersioned } from '../data/collections';
 import { retryLostRaces } from '../data/races';
 import { commitWithNotices } from '../notices/outbox';
@@ -16,7 +17,7 @@ export const stopWorkingWith: Handler<'stopWorkingWith'> = async (work, caller, 
       readVersioned(db, 'relations', relationId(hostId, caller.id)),
       read(db, 'users', caller.id),
     ]);
-    if (!relation || !user) throw new Refusal('not_yours');
+    if (!relation || !user || hostId === caller.id) throw new Refusal('not_yours');
     if (relation.value.stopped === stopped) return;
 
     const subject = {
@@ -36,5 +37,7 @@ export const stopWorkingWith: Handler<'stopWorkingWith'> = async (work, caller, 
       (batch) => batch.update(relation.ref, { stopped }, { lastUpdateTime: relation.version }),
     ]);
   });
-  if (stopped) await assignAround(work, caller.id);
+  if (!stopped) return;
+  await assignAround(work, caller.id);
+  await leaveThreads(db, hostId, caller.id);
 };

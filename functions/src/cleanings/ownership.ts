@@ -8,7 +8,7 @@ import type { Caller } from '../callable';
 import { read } from '../data/collections';
 
 /** A missing document is refused like someone else's. */
-export async function readAsHost<Name extends 'accommodations' | 'cleanings' | 'jobPostings'>(
+export async function readAsHost<Name extends 'accommodations' | 'cleanings' | 'jobPostings' | 'offeredRuns'>(
   db: Firestore,
   caller: Caller,
   name: Name,

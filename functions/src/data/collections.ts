@@ -99,6 +99,8 @@ export async function readMany<N extends TableName>(
 export const readAll = async <T>(query: Query<T>): Promise<T[]> =>
   readable((await query.get()).docs).map(({ value }) => value);
 
+export const MAX_IN_FILTER = 30;
+
 export const PAGE_SIZE = 200;
 
 export async function* pages<T>(query: Query<T>): AsyncGenerator<QueryDocumentSnapshot<T>[]> {

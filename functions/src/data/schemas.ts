@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { accessLedgerSchema } from '@domain/access';
-import type { ThreadHead } from '@domain/chat';
+import { threadHeadSchema } from '@domain/chat';
 import { DOCUMENTS } from '@domain/documents';
 import { day } from '@domain/fields';
 import { photoSchema } from '@domain/photo';
@@ -21,7 +21,7 @@ const scheduleState = z.object({
   arrivals: z.array(day).default([]),
   /** The coming dates that sync has asked the host about. */
   doubted: z.array(day).default([]),
-  thread: z.custom<ThreadHead>(),
+  thread: threadHeadSchema,
 });
 export type ScheduleState = z.output<typeof scheduleState>;
 

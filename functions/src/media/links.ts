@@ -1,22 +1,44 @@
 import type { Firestore } from 'firebase-admin/firestore';
-import { groupBy } from '@domain/lists';
+import { ALWAYS, mayRead, spansOf } from '@domain/chat';
+import { chunks, groupBy } from '@domain/lists';
 import type { Photo } from '@domain/photo';
+import { isSame } from '@domain/rebase';
 import type { Caller, Handler } from '../callable';
-import { read, readMany } from '../data/collections';
+import { MAX_IN_FILTER, read, readAll, readMany, table } from '../data/collections';
+
+/** A manager sees the photos of the messages that she may read. */
+async function visibleInChat(
+  db: Firestore,
+  userId: string,
+  threadId: string,
+  photos: Photo[],
+): Promise<Photo[]> {
+  const thread = await read(db, 'threads', threadId);
+  if (!thread?.memberIds.includes(userId)) return [];
+  if (isSame(spansOf(thread, userId), [ALWAYS])) return photos;
+  const found = await Promise.all(
+    chunks(
+      photos.map(({ id }) => id),
+      MAX_IN_FILTER,
+    ).map((ids) => readAll(table(db, 'messages', threadId).where('photoId', 'in', ids))),
+  );
+  const hers = found.flat().filter(({ sentAt }) => mayRead(thread, userId, sentAt));
+  return photos.filter(({ id, ownerId }) =>
+    hers.some(({ photoId, senderId }) => photoId === id && senderId === ownerId),
+  );
+}
 
 /** Those that the caller may see, of photos that share an owner and a target. */
 async function visible(db: Firestore, caller: Caller, photos: [Photo, ...Photo[]]): Promise<Photo[]> {
   const [{ target, ownerId }] = photos;
-  if (target.kind === 'chat')
-    return (await read(db, 'threads', target.threadId))?.memberIds.includes(caller.id) ? photos : [];
+  if (ownerId === caller.id) return photos;
+  if (target.kind === 'chat') return visibleInChat(db, caller.id, target.threadId, photos);
   if (target.kind === 'portfolio') {
-    if (ownerId === caller.id) return photos;
     const profile = ownerId && caller.roles.includes('host') && (await read(db, 'managerProfiles', ownerId));
     const shown = profile && !profile.hidden ? [profile.photoId, ...profile.portfolioIds] : [];
     return photos.filter(({ id }) => shown.includes(id));
   }
-  const cleaning = await read(db, 'cleanings', target.cleaningId);
-  return [cleaning?.hostId, cleaning?.managerId].includes(caller.id) ? photos : [];
+  return (await read(db, 'cleanings', target.cleaningId))?.hostId === caller.id ? photos : [];
 }
 
 /** The right to a link comes from the upload record, never from a client's document that names the photo. */

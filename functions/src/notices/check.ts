@@ -1,4 +1,5 @@
 import type { User } from '@domain/account';
+import { OPEN_FOR, type ReadMark, readMarkId } from '@domain/chat';
 import { present } from '@domain/lists';
 import { afterSkip, afterWithholding } from '@domain/notices/attempts';
 import { type Item, itemOf } from '@domain/notices/item';
@@ -27,7 +28,10 @@ const cleaningIdOf = (subject: Subject): string | null | undefined =>
 /** Reads afresh all that a round's notices speak of, and sets aside those that are not to be pushed. */
 export async function check({ db, clock }: Services, { userIds, entries }: Round): Promise<Checked> {
   const subjects = entries.map(({ value }) => value.subject);
-  const [users, cleanings, feeds] = await Promise.all([
+  const messages = entries.flatMap(({ value: { subject, deliveries } }) =>
+    subject.type === 'message' ? Object.keys(deliveries).map((userId) => ({ userId, ...subject })) : [],
+  );
+  const [users, cleanings, feeds, threads, marks] = await Promise.all([
     readMany(db, 'users', userIds),
     readMany(db, 'cleanings', present(subjects.map(cleaningIdOf))),
     readMany(
@@ -35,10 +39,32 @@ export async function check({ db, clock }: Services, { userIds, entries }: Round
       'feeds',
       subjects.flatMap((subject) => (subject.type === 'calendar' ? subject.accommodationId : [])),
     ),
+    readMany(
+      db,
+      'threads',
+      messages.map(({ threadId }) => threadId),
+    ),
+    readMany(
+      db,
+      'readMarks',
+      messages.map(({ threadId, userId }) => readMarkId(threadId, userId)),
+    ),
   ]);
   const now = clock.now();
 
-  function reasonToSkip({ entry: { subject }, delivery, cleaning }: Item): SkipReason | null {
+  const markOf = ({ subject, delivery }: Item): ReadMark | undefined =>
+    subject.type === 'message' ? marks.get(readMarkId(subject.threadId, delivery.userId))?.value : undefined;
+
+  function reasonToSkip(item: Item): SkipReason | null {
+    const {
+      entry: { subject },
+      delivery,
+      cleaning,
+    } = item;
+    if (subject.type === 'message') {
+      if (!threads.get(subject.threadId)?.value.memberIds.includes(delivery.userId)) return 'off_cleaning';
+      return (markOf(item)?.readAt ?? 0) >= subject.sentAt ? 'seen' : null;
+    }
     if (subject.type === 'calendar' && delivery.kind !== 'hidden_checkout')
       return feeds.get(subject.accommodationId)?.value.alerted ? null : 'superseded';
     if (subject.type !== 'cleaning') return null;
@@ -54,6 +80,9 @@ export async function check({ db, clock }: Services, { userIds, entries }: Round
       switchFor(delivery.kind),
     ];
     if (reason) return afterSkip(delivery, reason, now);
+    // An open room needs no push, unless it turns out to have been left without a word.
+    const openUntil = markOf(item)?.openUntil ?? 0;
+    if (openUntil > now) return { ...delivery, dueAt: Math.min(openUntil, now + OPEN_FOR) };
     if (user && muting && !user.notify[muting]) return afterWithholding(delivery, 'muted', now);
     return user?.pushToken ? null : afterWithholding(delivery, 'no_device', now);
   }

@@ -7,11 +7,9 @@ import { overtakenBy } from '@domain/notices/staleness';
 import { cleaningIn } from '@domain/notices/subject';
 import type { Handler } from '../callable';
 import { updateAll } from '../data/bulk';
-import { type Found, readable, readAll, table, type Write } from '../data/collections';
+import { type Found, MAX_IN_FILTER, readable, readAll, table, type Write } from '../data/collections';
 import { retryLostRaces } from '../data/races';
 import type { Tables } from '../data/schemas';
-
-const MAX_IN_FILTER = 30;
 
 /** The writes that mark the inbox rows which these cleanings, as they now are, make untrue. */
 export async function overtakeRows(db: Firestore, cleanings: Cleaning[]): Promise<Write[]> {

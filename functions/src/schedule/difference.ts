@@ -2,7 +2,7 @@ import { isDeepStrictEqual as same } from 'node:util';
 import type { Firestore } from 'firebase-admin/firestore';
 import { NO_ACCESS, updateAccess } from '@domain/access';
 import { nextCheckAt } from '@domain/assignment';
-import { cleaningThread, placeThread, type ThreadHead } from '@domain/chat';
+import { cleaningThread, placeThread } from '@domain/chat';
 import { type Cleaning, isConfirmed, isOpen, managersOf } from '@domain/cleaning';
 import { unique } from '@domain/lists';
 import { announce } from '@domain/notices/changes';
@@ -14,6 +14,7 @@ import { overtakeRows } from '../notices/inbox';
 import type { LoadedSchedule } from './loadSchedule';
 import { questionWrites } from './questions';
 import { relationWrites } from './relations';
+import { type HeadChange, threadWrites } from './threads';
 
 function nextState({ schedule, state, databaseNow }: LoadedSchedule): ScheduleState {
   const access = updateAccess(
@@ -49,17 +50,11 @@ export async function difference(
   const { schedule, place, state, databaseNow } = loaded;
   const writes = [...extra];
 
-  const saveThread = (before: ThreadHead | undefined, after: ThreadHead, listed: boolean): void => {
-    if (same(before, after)) return;
-    const thread = listed ? { ...after, activeAt: databaseNow } : after;
-    writes.push((batch) => batch.set(table(db, 'threads').doc(after.id), thread, { merge: true }));
-  };
-
   const saveCleaning = (after: Cleaning): Notice[] => {
     const before = loaded.cleanings.get(after.id);
     const ref = table(db, 'cleanings').doc(after.id);
     writes.push((batch) => (before ? batch.set(ref, after) : batch.create(ref, after)));
-    saveThread(before && cleaningThread(before), cleaningThread(after), after.managerId !== null);
+
     const isStillHers =
       before?.managerId === after.managerId && (isConfirmed(after) || after.status === 'done');
     // It goes first, since `extra` may put another run in its place.
@@ -71,15 +66,22 @@ export async function difference(
   const changed = schedule.cleanings.filter((cleaning) => !same(loaded.cleanings.get(cleaning.id), cleaning));
   const notices = changed.flatMap(saveCleaning);
   const next = nextState(loaded);
-  writes.push(
-    ...(await overtakeRows(
+  const heads = changed.map((after): HeadChange => {
+    const before = loaded.cleanings.get(after.id);
+    return [before && cleaningThread(before), cleaningThread(after)];
+  });
+  const afterReading = await Promise.all([
+    threadWrites(db, [...heads, [state?.value.thread, next.thread]], databaseNow),
+    overtakeRows(
       db,
       changed.filter(({ id }) => loaded.cleanings.has(id)),
-    )),
+    ),
+  ]);
+  writes.push(
+    ...afterReading.flat(),
     ...relationWrites(db, loaded),
     ...questionWrites(db, loaded, next.access),
   );
-  saveThread(state?.value.thread, next.thread, false);
 
   if (writes.length > 0 || !same(place.value, schedule.place) || !same(state?.value, next)) {
     const { id } = schedule.place;

@@ -1,10 +1,11 @@
 import { useQuery } from '@tanstack/react-query';
-import { type ReactElement, useEffect, useState } from 'react';
+import type { ReactElement } from 'react';
 import { feedUrl } from '@domain/feeds/feed';
 import { previewCalendar } from '@/api/calendars';
 import { Banner } from '@/components/ui/Banner';
 import { IconLine } from '@/components/ui/Icon';
 import { useToday } from '@/hooks/useNow';
+import { useSettled } from '@/hooks/useSettled';
 import { t } from '@/i18n';
 import { problemText } from '@/i18n/problems';
 import { checkoutsText } from './CalendarCard';
@@ -21,11 +22,7 @@ export function LinkPreview({
 }): ReactElement | null {
   const today = useToday();
   const url = feedUrl.safeParse(typed).data ?? '';
-  const [settled, setSettled] = useState('');
-  useEffect(() => {
-    const timer = setTimeout(() => setSettled(url), TYPING_PAUSE);
-    return () => clearTimeout(timer);
-  }, [url]);
+  const settled = useSettled(url, TYPING_PAUSE);
   const { data, error } = useQuery({
     queryKey: ['calendar', accommodationId, url],
     queryFn: () => previewCalendar({ accommodationId, url }),

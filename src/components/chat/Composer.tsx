@@ -4,8 +4,8 @@ import { messageText } from '@domain/chat';
 import { Input } from '@/components/form/TextField';
 import { IconButton } from '@/components/ui/Button';
 import { Column, Row } from '@/components/ui/layout';
-import { queueMessage } from '@/features/chat/useConversation';
 import { type PhotoOrigin, pickForQueue } from '@/features/photos/pick';
+import { queue } from '@/features/queue';
 import { useAction } from '@/hooks/useAction';
 import { useLeaveGuard } from '@/hooks/useEditor';
 import { t } from '@/i18n';
@@ -18,12 +18,12 @@ export function Composer({ threadId }: { threadId: string }): ReactElement {
   useLeaveGuard(hasText);
 
   const send = (): void => {
-    if (text) queueMessage(threadId, { text });
+    if (text) queue.say(threadId, { text });
     setTyped('');
   };
   const attach = useAction(async (origin: PhotoOrigin) => {
     const photoId = await pickForQueue(origin);
-    if (photoId) queueMessage(threadId, { photoId });
+    if (photoId) queue.say(threadId, { photoId });
   });
 
   return (

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { cleaningThreadId } from '@domain/chat';
 import type { Cleaning } from '@domain/cleaning';
+import { ChatButton } from '@/components/chat/ChatButton';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -42,16 +43,7 @@ export function CleaningBody({ cleaning, footer, warnings, hasChat, children }: 
         {cancelReason && (
           <Banner tone="neutral" icon="close-circle" text={t(`cleaning.cancelledBecause.${cancelReason}`)} />
         )}
-        {hasChat && cleaning.hostId ? (
-          <Button
-            look="soft"
-            icon="chatbubbles-outline"
-            label={t('tab.Chats')}
-            onPress={() =>
-              navigation.navigate('ChatRoom', { threadId: cleaningThreadId(cleaning) }, { pop: true })
-            }
-          />
-        ) : null}
+        {hasChat && cleaning.hostId ? <ChatButton threadId={cleaningThreadId(cleaning)} /> : null}
       </Card>
       {children}
       <DeliveryLog cleaning={cleaning} />

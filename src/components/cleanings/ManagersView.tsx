@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { askedAt, type Cleaning, isConfirmed, type Status } from '@domain/cleaning';
 import { WayIn } from '@/components/places/PlaceInfo';
 import { InterruptedBanners } from '@/components/run/InterruptedBanners';
+import { RefusedWork } from '@/components/run/RefusedWork';
 import { Button } from '@/components/ui/Button';
 import { useProgress } from '@/features/run/useProgress';
 import { useMember } from '@/hooks/useMember';
@@ -42,7 +43,12 @@ export function ManagersView({ cleaning }: { cleaning: Cleaning }): ReactElement
     <CleaningBody
       cleaning={cleaning}
       footer={isAsked ? <AnswerButtons cleaning={cleaning} /> : begin}
-      warnings={<InterruptedBanners cleaningId={cleaning.id} />}
+      warnings={
+        <>
+          <InterruptedBanners cleaningId={cleaning.id} />
+          <RefusedWork cleaningId={cleaning.id} />
+        </>
+      }
       hasChat={isHers}
     >
       {isHers && (isConfirmed(cleaning) || status === 'done') && <WayIn cleaning={cleaning} />}

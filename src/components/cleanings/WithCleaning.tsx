@@ -10,7 +10,8 @@ import { InterruptedBanners } from '@/components/run/InterruptedBanners';
 import { Blank } from '@/components/ui/Blank';
 import { Placeholder } from '@/components/ui/Loaded';
 import { Body, Screen } from '@/components/ui/Screen';
-import { noteSeen, useSeen } from '@/features/push/seen';
+import { useSeen } from '@/features/push/seen';
+import { queue } from '@/features/queue';
 import { useLive } from '@/hooks/useLive';
 import { useNow } from '@/hooks/useNow';
 import { language, t } from '@/i18n';
@@ -36,7 +37,7 @@ function Gone({ inboxId }: Pick<Props, 'inboxId'>): ReactElement {
   const row = useLive(inboxId ? inboxRowSource(inboxId) : null).data;
   const told = row && cleaningIn(row.subject);
   useEffect(() => {
-    if (told) noteSeen(told);
+    if (told) queue.noteSeen(told);
   }, [told]);
 
   const wording =

@@ -19,6 +19,7 @@ import { dayText, nearDayText, placeText, windowText } from '@/i18n/format';
 import { radius, space, themedStyles } from '@/theme';
 import { Hero } from './Hero';
 import { PushBanner } from './PushBanner';
+import { SetAsideBanner } from './SetAsideBanner';
 
 function Bell(): ReactElement {
   const styles = useStyles();
@@ -99,6 +100,7 @@ export function HomeHeader({
       <Inset>
         <ConnectionBanner />
         <PushBanner />
+        <SetAsideBanner />
         {children}
       </Inset>
     </>

@@ -5,6 +5,7 @@ import { dayOf } from '@domain/time';
 import { AnswerButtons, ComingButtons } from '@/components/cleanings/AnswerButtons';
 import { CleaningCard, CleaningSummary } from '@/components/cleanings/CleaningCard';
 import { InterruptedBanners } from '@/components/run/InterruptedBanners';
+import { RefusedWork } from '@/components/run/RefusedWork';
 import { Banner } from '@/components/ui/Banner';
 import { Card } from '@/components/ui/Card';
 import { Heading } from '@/components/ui/Heading';
@@ -67,6 +68,7 @@ export function ManagerAttention({ open }: { open: Cleaning[] }): ReactElement {
           <RequestCard key={cleaning.id} cleaning={cleaning} />
         ))}
       <InterruptedBanners />
+      <RefusedWork />
       {earlier.length > 0 && (
         <Banner
           text={t('home.overdue', { count: earlier.length, shown: String(earlier.length) })}

@@ -29,6 +29,7 @@ function QuestionCard({
 
   function answer(): void {
     if (kind === 'change_code') navigation.navigate('Place', { accommodationId, tab: 'access' });
+    else if (kind === 'offered_run') navigation.navigate('OfferedRun', { offerId: id });
     else
       navigation.navigate('AddCleaning', {
         accommodationId,

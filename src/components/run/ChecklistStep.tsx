@@ -3,6 +3,7 @@ import { useController } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import type { ChecklistLine } from '@domain/place';
 import { type Answer, answerForm } from '@domain/run';
+import { FieldError } from '@/components/form/Field';
 import { Submit } from '@/components/form/Submit';
 import { TextField } from '@/components/form/TextField';
 import { Blank } from '@/components/ui/Blank';
@@ -27,11 +28,14 @@ interface ItemProps extends Pick<RunInHand, 'take'> {
 }
 
 function NoteSheet({ line, answer, take, onClose }: ItemProps & { onClose(): void }): ReactElement {
-  const form = useSubmitForm(answerForm, answer ?? { done: false, note: '' }, async (given) => {
+  const form = useSubmitForm(answerForm, answer ?? { note: '' }, async (given) => {
     take({ type: 'answer', itemId: line.id, answer: given });
     onClose();
   });
-  const { value: done, onChange } = useController({ control: form.control, name: 'done' }).field;
+  const {
+    field: { value: done, onChange },
+    fieldState,
+  } = useController({ control: form.control, name: 'done' });
   return (
     <Sheet title={line.label} onClose={onClose}>
       <Body footer={<Submit form={form} />}>
@@ -46,6 +50,7 @@ function NoteSheet({ line, answer, take, onClose }: ItemProps & { onClose(): voi
             </Column>
           ))}
         </Row>
+        <FieldError code={fieldState.error?.message} />
         <TextField control={form.control} name="note" label={t('common.note')} multiline />
       </Body>
     </Sheet>

@@ -4,25 +4,27 @@ import { Bar } from 'react-native-progress';
 import { type Run, unanswered } from '@domain/run';
 import { placeListSource } from '@/api/places';
 import { PlaceInfo } from '@/components/places/PlaceInfo';
-import { Banner } from '@/components/ui/Banner';
 import { Button, type ButtonProps } from '@/components/ui/Button';
 import { Column, Row } from '@/components/ui/layout';
 import { Body, Footer, Inset, Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import type { RunInHand } from '@/features/run/useRun';
 import { useLive } from '@/hooks/useLive';
+import { useSettled } from '@/hooks/useSettled';
 import { t } from '@/i18n';
 import { placeText } from '@/i18n/format';
 import { useColors } from '@/theme';
 import { ChecklistStep } from './ChecklistStep';
 import { PhotoStep } from './PhotoStep';
+import { RefusedWork } from './RefusedWork';
 import { ReportView } from './ReportView';
 import { SuppliesStep } from './SuppliesStep';
-import { Unsent } from './Unsent';
 import { UploadBadge } from './UploadBadge';
 
 const STEPS = ['start', 'checklist', 'supplies', 'after', 'finish'] as const;
 type Step = (typeof STEPS)[number];
+
+const DOUBLE_TAP = 700;
 
 /** Where a run that is opened again picks up. */
 function resumeAt(run: Run): Step {
@@ -32,20 +34,21 @@ function resumeAt(run: Run): Step {
 }
 
 export function Stepper(inHand: RunInHand): ReactElement {
-  const { cleaning, run, queued, take } = inHand;
+  const { cleaning, run, take } = inHand;
   const colors = useColors();
   const navigation = useNavigation();
   const [chosen, setStep] = useState(() => resumeAt(run));
   const placeChecklist = useLive(placeListSource(cleaning.accommodationId, 'checklist')).data;
 
   const [started, finished] = [run.startedAt !== null, run.finishedAt !== null];
-  const step = finished ? 'finish' : chosen;
+  const step = finished ? 'finish' : started ? chosen : 'start';
   const index = STEPS.indexOf(step);
   const go = (by: number): void => setStep(STEPS[index + by] ?? step);
   const checklist = started
     ? run.checklist
     : (placeChecklist ?? []).map(({ id, zone, label }) => ({ id, zone, label }));
-  const refused = queued.find((item) => item.refusal);
+  // Finish takes the place of Next, and must not take the second half of a double tap.
+  const isSettled = useSettled(step, DOUBLE_TAP) === step;
 
   function finish(): void {
     if (!take({ type: 'finish' })) setStep(unanswered(run).length > 0 ? 'checklist' : 'after');
@@ -53,7 +56,7 @@ export function Stepper(inHand: RunInHand): ReactElement {
 
   function mainButton(): ButtonProps {
     if (finished) return { label: t('common.done'), onPress: navigation.goBack };
-    if (step === 'finish') return { label: t('run.finish'), onPress: finish };
+    if (step === 'finish') return { label: t('run.finish'), disabled: !isSettled, onPress: finish };
     if (started) return { label: t('common.next'), onPress: () => go(1) };
     return {
       label: t('run.start'),
@@ -82,15 +85,7 @@ export function Stepper(inHand: RunInHand): ReactElement {
           </Text>
           <UploadBadge cleaningId={cleaning.id} />
         </Row>
-        {refused?.refusal && (
-          <Column gap="none">
-            <Banner
-              text={t(`run.refused.${refused.step.action.type}`)}
-              detail={t(`problem.${refused.refusal}`)}
-            />
-            <Unsent item={refused} />
-          </Column>
-        )}
+        <RefusedWork cleaningId={cleaning.id} />
       </Inset>
       {step === 'start' && <PhotoStep {...inHand} kind="before" checklist={checklist} />}
       {step === 'checklist' && <ChecklistStep {...inHand} />}

@@ -13,9 +13,13 @@ import { t } from '@/i18n';
 
 export function SuppliesStep({ cleaning, run, take }: RunInHand): ReactElement {
   const supplies = useLive(placeListSource(cleaning.accommodationId, 'supplies'));
+  // A shortage outlives its supply, and must still be there to withdraw.
+  const deleted = Object.entries(run.shortages)
+    .filter(([id]) => !supplies.data?.some((supply) => supply.id === id))
+    .map(([id, { name }]) => ({ id, name, minQty: null }));
   return (
     <List
-      live={supplies}
+      live={{ ...supplies, data: supplies.data && [...supplies.data, ...deleted] }}
       empty={<Blank icon="cube-outline" title={t('supplies.empty')} body={t('run.nothingToDo')} />}
     >
       {({ id, name, minQty }) => {
@@ -28,7 +32,7 @@ export function SuppliesStep({ cleaning, run, take }: RunInHand): ReactElement {
               <Column gap="none" fill>
                 <Text variant="strong">{name}</Text>
                 <Text variant="small" color="muted">
-                  {t('run.shouldHave', { quantity: minQty })}
+                  {minQty === null ? t('run.supplyDeleted') : t('run.shouldHave', { quantity: minQty })}
                 </Text>
                 <Text variant="label" color={missing > 0 ? 'danger' : 'success'}>
                   {missing > 0 ? t('run.missing', { quantity: missing }) : t('run.enough')}

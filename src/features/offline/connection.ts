@@ -1,14 +1,26 @@
 import { addEventListener, configure } from '@react-native-community/netinfo';
-import { restartNetwork } from '@/api/network';
+import { AppState } from 'react-native';
+import { restartNetwork, watchReachable } from '@/api/network';
 import type { Stop } from '@/config/services';
-import { useConnection } from '@/store/connection';
+import { onlineNow, useConnection } from '@/store/connection';
 
 export function watchConnection(): Stop {
   // By default NetInfo tests the connection by calling Google.
   configure({ reachabilityShouldRun: () => false });
-  return addEventListener(({ isConnected }) => {
-    const connected = isConnected !== false;
-    if (connected && !useConnection.getState().connected) void restartNetwork();
-    useConnection.setState({ connected });
+  let hadNetwork = true;
+  const stopNetInfo = addEventListener(({ isConnected }) => {
+    if (hadNetwork !== (isConnected !== false)) void restartNetwork();
+    hadNetwork = isConnected !== false;
   });
+  // NetInfo can miss a change made while the app was in the background.
+  const resume = AppState.addEventListener(
+    'change',
+    (state) => state === 'active' && !onlineNow() && void restartNetwork(),
+  );
+  const stopServer = watchReachable((online) => useConnection.setState({ online }));
+  return () => {
+    stopNetInfo();
+    resume.remove();
+    stopServer();
+  };
 }

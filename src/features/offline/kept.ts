@@ -1,66 +1,90 @@
+import { cleaningThreadId, latestFor } from '@domain/chat';
 import { type Cleaning, isConfirmed } from '@domain/cleaning';
+import { activeThreadsSource, messagesSource, readMarksSource, threadSource } from '@/api/chat';
 import { cleaningSource, managerOpenSource, runSource } from '@/api/cleanings';
 import { accessSource, manualSource, placeListSource } from '@/api/places';
 import type { Stop } from '@/config/services';
-import { forget, peek, retain, type Source, useLiveStore } from '@/store/live';
+import { FIRST_PAGE } from '@/hooks/useLive';
+import { forget, type Live, peek, publish, retain, type Source, useLiveStore } from '@/store/live';
 import { loadAll, remove, save } from './storage';
 
-const prefixOf = (userId: string): string => `${userId}/kept/`;
+export const keptPrefix = (userId: string): string => `${userId}/kept/`;
 
-/** What is in storage, by source key. */
-let stored = new Map<string, unknown>();
-
-const neededFor = (cleaning: Cleaning): Source<unknown>[] => [
-  cleaningSource(cleaning.id),
-  runSource(cleaning),
-  accessSource(cleaning.accommodationId),
-  manualSource(cleaning.accommodationId),
-  placeListSource(cleaning.accommodationId, 'checklist'),
-  placeListSource(cleaning.accommodationId, 'supplies'),
-];
-
-/** Puts what was kept on the phone where screens look for live data. */
-export async function restoreKept(userId: string): Promise<void> {
-  stored = await loadAll(prefixOf(userId));
-  useLiveStore.setState(Object.fromEntries([...stored].map(([key, data]) => [key, { data }])));
+function neededFor(cleaning: Cleaning, userId: string): Source<unknown>[] {
+  const { id, accommodationId } = cleaning;
+  const chat = threadSource(cleaningThreadId(cleaning));
+  const thread = peek(chat).data;
+  return [
+    cleaningSource(id),
+    runSource(cleaning),
+    accessSource(accommodationId),
+    manualSource(accommodationId),
+    placeListSource(accommodationId, 'checklist'),
+    placeListSource(accommodationId, 'supplies'),
+    chat,
+    ...(thread && latestFor(thread, userId) ? [messagesSource(thread, userId, FIRST_PAGE)] : []),
+  ];
 }
 
-/** Keeps on the phone all that the user's accepted cleanings need, and nothing that they may no longer read. */
-export function keepForOffline(userId: string): Stop {
-  const prefix = prefixOf(userId);
+function restore(source: Source<unknown>, text: string | null | undefined): void {
+  try {
+    if (text && peek(source).data === undefined) publish(source, source.restore(JSON.parse(text)));
+  } catch {
+    // The server has the original.
+  }
+}
+
+/** Keeps on the phone all that the user's accepted cleanings need, and the chat list, and nothing that they may no longer read. */
+export async function keepForOffline(userId: string): Promise<Stop> {
+  const prefix = keptPrefix(userId);
   const open = managerOpenSource(userId);
-  const retained = new Map<string, Stop>();
+  const unused = await loadAll(prefix);
+  const held = new Map<string, { release: Stop; saved?: unknown }>();
+  let isUpdating = false;
+
+  const wanted = (): Source<unknown>[] => [
+    open,
+    activeThreadsSource(userId, FIRST_PAGE),
+    readMarksSource(userId, FIRST_PAGE),
+    ...(peek(open).data ?? []).filter(isConfirmed).flatMap((cleaning) => neededFor(cleaning, userId)),
+  ];
+
+  /** What is restored can call for more, so this goes on until nothing is new. */
+  function holdWanted(): Source<unknown>[] {
+    const sources = wanted();
+    const added = sources.filter(({ key }) => !held.has(key));
+    for (const source of added) {
+      restore(source, unused.get(source.key));
+      unused.delete(source.key);
+      if (!held.has(source.key)) held.set(source.key, { release: retain(source) });
+    }
+    return added.length > 0 ? holdWanted() : sources;
+  }
 
   function update(): void {
-    const sources: Source<unknown>[] = [
-      open,
-      ...(peek(open).data ?? []).filter(isConfirmed).flatMap(neededFor),
-    ];
-    const wanted = new Set(sources.map(({ key }) => key));
-
-    for (const source of sources) {
-      if (!retained.has(source.key)) retained.set(source.key, retain(source));
-      const { data } = peek(source);
-      if (data === stored.get(source.key)) continue;
-      stored.set(source.key, data);
-      void (data === undefined ? remove(prefix + source.key) : save(prefix + source.key, data));
-    }
-
-    for (const key of new Set([...stored.keys(), ...retained.keys()])) {
-      if (wanted.has(key)) continue;
-      const release = retained.get(key);
-      stored.delete(key);
-      retained.delete(key);
-      void remove(prefix + key);
-      release?.();
+    if (isUpdating) return;
+    isUpdating = true;
+    const sources = new Map(holdWanted().map((source) => [source.key, source]));
+    for (const [key, holding] of held) {
+      const source = sources.get(key);
+      const { data, error } = source ? peek(source) : ({ error: 'denied' } as Live<unknown>);
+      if (error === 'denied') void remove(prefix + key);
+      else if (data !== holding.saved) void save(prefix + key, data);
+      holding.saved = data;
+      if (source) continue;
+      held.delete(key);
+      holding.release();
       forget(key);
     }
+    isUpdating = false;
   }
 
   update();
+  for (const key of unused.keys()) void remove(prefix + key);
+  unused.clear();
   const stopWatching = useLiveStore.subscribe(update);
   return () => {
     stopWatching();
-    retained.forEach((release) => release());
+    held.forEach(({ release }) => release());
   };
 }

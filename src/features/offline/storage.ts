@@ -4,16 +4,22 @@ import { toast } from '@/store/prompts';
 
 const ROOT = 'danjang/v1/';
 
-export async function load<T>(key: string): Promise<T | null> {
-  return JSON.parse((await AsyncStorage.getItem(ROOT + key)) ?? 'null') as T | null;
-}
+export const storageKey = (key: string): string => ROOT + key;
+
+/** Null for a value that is missing or cannot be read. */
+export const load = <T>(key: string, parse: (stored: unknown) => T): Promise<T | null> =>
+  AsyncStorage.getItem(ROOT + key)
+    .then((text) => parse(JSON.parse(text ?? '')))
+    .catch(() => null);
+
+export const reportStorageFull = (): void => toast(t('offline.storageFull'), 'danger');
 
 /** A full phone is told to the user. The value is still in memory, so work goes on. */
 export async function save(key: string, value: unknown): Promise<void> {
   try {
     await AsyncStorage.setItem(ROOT + key, JSON.stringify(value));
   } catch {
-    toast(t('offline.storageFull'), 'danger');
+    reportStorageFull();
   }
 }
 
@@ -23,12 +29,12 @@ async function keysUnder(prefixes: string[]): Promise<string[]> {
   );
 }
 
-/** The values under `prefix`, by the rest of their keys. */
-export async function loadAll(prefix: string): Promise<Map<string, unknown>> {
-  const entries = await AsyncStorage.multiGet(await keysUnder([prefix]));
-  return new Map(
-    entries.map(([key, value]) => [key.slice((ROOT + prefix).length), JSON.parse(value ?? 'null')]),
-  );
+/** The texts under `prefix`, by the rest of their keys. */
+export async function loadAll(prefix: string): Promise<Map<string, string | null>> {
+  const entries = await keysUnder([prefix])
+    .then((keys) => AsyncStorage.multiGet(keys))
+    .catch(() => []);
+  return new Map(entries.map(([key, text]) => [key.slice((ROOT + prefix).length), text]));
 }
 
 export const remove = (key: string): Promise<void> => AsyncStorage.removeItem(ROOT + key);

@@ -49,10 +49,13 @@ async function pick(origin: PhotoOrigin): Promise<{ photoId: string; base64: str
 }
 
 /** Saves a photo on the phone for the queue to send, and returns its id. */
-export async function pickForQueue(origin: PhotoOrigin): Promise<string | null> {
+export async function pickForQueue(
+  origin: PhotoOrigin,
+  photoId: string = randomUUID(),
+): Promise<string | null> {
   const photo = await pick(origin);
-  if (photo) await photoFiles.write(photo.photoId, photo.base64);
-  return photo?.photoId ?? null;
+  if (photo) await photoFiles.write(photoId, photo.base64);
+  return photo && photoId;
 }
 
 /** Uploads a photo for the user's profile, and returns its id. */

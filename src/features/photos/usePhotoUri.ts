@@ -2,7 +2,8 @@ import { useQuery } from '@tanstack/react-query';
 import { LINK_LIFETIME } from '@domain/photo';
 import { SECOND } from '@domain/time';
 import { photoLink } from '@/api/photos';
-import { filesOf, useQueue } from '@/features/offline/queue';
+import { useQueue } from '@/features/queue';
+import { filesOf } from '@/features/queue/state';
 import { photoFiles } from './files';
 
 const FRESH_FOR = LINK_LIFETIME / 3;

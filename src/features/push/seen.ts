@@ -1,14 +1,11 @@
 import { useEffect, useEffectEvent } from 'react';
 import type { Cleaning } from '@domain/cleaning';
-import { entriesSource, markSeen } from '@/api/notices';
+import { entriesSource } from '@/api/notices';
+import { queue } from '@/features/queue';
 import { useIsInView } from '@/hooks/useIsInView';
 import { useLive } from '@/hooks/useLive';
 import { useMember } from '@/hooks/useMember';
 import { useOnline } from '@/store/connection';
-
-export function noteSeen({ id, revision }: Pick<Cleaning, 'id' | 'revision'>): void {
-  markSeen({ cleaningId: id, revision, ago: 0 }).catch(() => undefined);
-}
 
 /** Tells the server that the user has a cleaning before their eyes, whenever that would open a notice. */
 export function useSeen(cleaning: Cleaning): void {
@@ -18,7 +15,7 @@ export function useSeen(cleaning: Cleaning): void {
   const [isInView, online] = [useIsInView(), useOnline()];
   // Offline there is no telling what is unopened.
   const occasion = isInView && (unopened || !online) ? `${cleaning.revision} ${unopened}` : null;
-  const note = useEffectEvent(() => noteSeen(cleaning));
+  const note = useEffectEvent(() => queue.noteSeen(cleaning));
   useEffect(() => {
     if (occasion) note();
   }, [occasion]);

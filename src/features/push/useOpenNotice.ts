@@ -11,13 +11,14 @@ export function useOpenNotice(): (link: PushLink, unread?: boolean) => void {
   const navigation = useNavigation();
   const { user } = useMember();
   return (
-    { userId, role, inboxId, cleaningId, date, threadId, accommodationId, postingId },
+    { userId, role, inboxId, cleaningId, date, threadId, accommodationId, postingId, offerId },
     unread = true,
   ) => {
     if (userId !== user.id) return;
     if (unread && inboxId) markOpened(inboxId);
     if (user.roles.includes(role)) switchRole(role);
     if (cleaningId) navigation.navigate('Cleaning', { cleaningId, inboxId });
+    else if (offerId) navigation.navigate('OfferedRun', { offerId });
     else if (date) navigation.navigate('Day', { date });
     else if (threadId) navigation.navigate('ChatRoom', { threadId });
     else if (accommodationId) navigation.navigate('Place', { accommodationId });

@@ -1,5 +1,6 @@
 import { type Cleaning, isConfirmed, type Status } from '@domain/cleaning';
-import { stepsOf, useQueue } from '@/features/offline/queue';
+import { useQueue } from '@/features/queue';
+import { stepsOf } from '@/features/queue/state';
 
 /** A cleaning's status with what this phone has yet to send on top. */
 export function useProgress({ id, status }: Cleaning): Status {

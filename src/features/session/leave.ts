@@ -1,7 +1,8 @@
 import { endAuth } from '@/api/auth';
 import { requestDeletion } from '@/api/users';
-import { eraseQueue, useQueue } from '@/features/offline/queue';
 import { releasePush } from '@/features/push/leaving';
+import { queue, queueKey } from '@/features/queue';
+import { countOf } from '@/features/queue/state';
 import { t } from '@/i18n';
 import { confirm, toast } from '@/store/prompts';
 import { currentUser } from '@/store/session';
@@ -9,12 +10,12 @@ import { currentUser } from '@/store/session';
 async function leavePhone(userId: string): Promise<void> {
   await releasePush(userId);
   await endAuth();
-  await eraseQueue(userId);
+  await queue.erase(queueKey(userId));
 }
 
 export async function signOut(): Promise<void> {
-  const { items, interrupted } = useQueue.getState();
-  const count = items.length + interrupted.length;
+  const { items, interrupted } = queue.store.getState();
+  const count = countOf(items) + interrupted.length;
   const warning = {
     title: t('settings.unsentTitle'),
     body: t('settings.unsentBody', { count }),

@@ -1,16 +1,14 @@
 import type { User } from '@domain/account';
 import { endAuth, watchAuth } from '@/api/auth';
-import { watchReachable } from '@/api/firestore';
 import { userSource } from '@/api/users';
 import type { Stop } from '@/config/services';
-import { keepForOffline, restoreKept } from '@/features/offline/kept';
-import { closeQueue, openQueue } from '@/features/offline/queue';
-import { replayQueue } from '@/features/offline/replay';
+import { keepForOffline, keptPrefix } from '@/features/offline/kept';
 import { load, removeAll, save } from '@/features/offline/storage';
-import { useConnection } from '@/store/connection';
+import { queue, queueKey } from '@/features/queue';
+import { onReconnect } from '@/store/connection';
 import { peek, resetLive, retain, useLiveStore } from '@/store/live';
 import { queryClient } from '@/store/queryClient';
-import { type Member, useSession } from '@/store/session';
+import { type Member, memberSchema, useSession } from '@/store/session';
 
 const MEMBER_KEY = 'member';
 
@@ -24,7 +22,7 @@ function showUser(user: User | null): void {
 
 /** Starts all that runs while one account is signed in. */
 async function enter(userId: string, remembered: Member | null): Promise<Stop> {
-  await Promise.all([openQueue(userId), restoreKept(userId)]);
+  const [stopKeeping] = await Promise.all([keepForOffline(userId), queue.open(queueKey(userId))]);
   if (remembered) useSession.setState({ stage: 'ready', member: remembered });
 
   const source = userSource(userId);
@@ -38,16 +36,14 @@ async function enter(userId: string, remembered: Member | null): Promise<Stop> {
     }),
     useSession.subscribe(({ member }) => member && void save(MEMBER_KEY, member)),
     retain(source),
-    watchReachable(userId, (reachable) => useConnection.setState({ reachable })),
-    keepForOffline(userId),
-    replayQueue(),
+    stopKeeping,
+    onReconnect(() => queue.wake()),
   ];
   return () => {
     stops.forEach((stop) => stop());
-    closeQueue();
+    queue.close();
     resetLive();
     queryClient.clear();
-    useConnection.setState({ reachable: true });
   };
 }
 
@@ -59,13 +55,13 @@ export function watchSession(): Stop {
     if (current?.userId === userId) return;
     if (current) {
       current.leave();
-      await removeAll(MEMBER_KEY, `${current.userId}/kept/`);
+      await removeAll(MEMBER_KEY, keptPrefix(current.userId));
     }
     useSession.setState({ stage: userId ? 'loading' : 'signedOut', member: null });
     current = userId ? { userId, leave: await enter(userId, remembered) } : null;
   }
 
-  let inOrder = load<Member>(MEMBER_KEY).then((member) =>
+  let inOrder = load(MEMBER_KEY, memberSchema.parse).then((member) =>
     member ? become(member.user.id, member) : undefined,
   );
   const stopAuth = watchAuth((userId) => {

@@ -60,6 +60,9 @@ export const common = {
     discardBody: 'It will not be sent.',
     storageFull:
       'This phone could not save your work. Free some space, and keep the app open until it is sent.',
+    setAside: 'Some unsent work could not be opened',
+    setAsideDetail:
+      'It stays on this phone, unsent. Check your latest cleaning and messages. Tap to hide this.',
   },
   field: {
     required: 'This is needed.',
@@ -76,6 +79,7 @@ export const common = {
     password_length: 'Use at least {{limit}} characters.',
     feed_url: 'Paste one link that starts with https:// or webcal://.',
     account_number: 'An account number has 8 to 20 digits.',
+    done_or_not: 'Choose Done or Not done.',
   },
   problem: {
     offline: 'There is no connection. Try again when you are online.',
@@ -121,5 +125,7 @@ export const common = {
     too_many_feeds: 'A place can have six calendars. Remove one to add another.',
     hourly_limit: 'That has been done too often this hour. Try again later.',
     daily_limit: 'The daily limit for that has been reached. Try again tomorrow.',
+    left_thread: 'You are no longer in this chat.',
+    already_offered: 'You have already sent work for this cleaning.',
   },
 };

@@ -61,6 +61,9 @@ export const common: typeof english = {
     discardTitle: '버릴까요?',
     discardBody: '보내지 않고 삭제해요.',
     storageFull: '휴대폰에 저장하지 못했어요. 저장 공간을 확보하고, 전송될 때까지 앱을 닫지 마세요.',
+    setAside: '보내지 못한 기록을 열 수 없어요',
+    setAsideDetail:
+      '기록은 휴대폰에 남아 있지만 전송되지 않았어요. 최근 청소와 메시지를 확인해 주세요. 누르면 닫혀요.',
   },
   field: {
     required: '필수 항목이에요.',
@@ -77,6 +80,7 @@ export const common: typeof english = {
     password_length: '{{limit}}자 이상 입력해 주세요.',
     feed_url: 'https:// 또는 webcal://로 시작하는 링크 하나를 붙여 넣어 주세요.',
     account_number: '계좌번호는 숫자 8~20자리예요.',
+    done_or_not: '완료 또는 못 함을 선택해 주세요.',
   },
   problem: {
     offline: '연결되어 있지 않아요. 연결된 뒤 다시 시도해 주세요.',
@@ -122,5 +126,7 @@ export const common: typeof english = {
     too_many_feeds: '캘린더는 숙소마다 6개까지예요. 더 추가하려면 하나를 해제해 주세요.',
     hourly_limit: '한 시간에 가능한 횟수를 넘었어요. 잠시 후 다시 시도해 주세요.',
     daily_limit: '하루에 가능한 횟수를 넘었어요. 내일 다시 시도해 주세요.',
+    left_thread: '지금은 이 채팅방에 참여하고 있지 않아요.',
+    already_offered: '이 청소의 기록은 이미 보냈어요.',
   },
 };

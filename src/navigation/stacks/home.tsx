@@ -3,6 +3,7 @@ import { AddCleaningScreen } from '@/screens/cleanings/AddCleaningScreen';
 import { CleaningScreen } from '@/screens/cleanings/CleaningScreen';
 import { EditCleaningScreen } from '@/screens/cleanings/EditCleaningScreen';
 import { InterruptedRunScreen } from '@/screens/cleanings/InterruptedRunScreen';
+import { OfferedRunScreen } from '@/screens/cleanings/OfferedRunScreen';
 import { ReportScreen } from '@/screens/cleanings/ReportScreen';
 import { RunScreen } from '@/screens/cleanings/RunScreen';
 import { ConcernScreen } from '@/screens/home/ConcernScreen';
@@ -15,6 +16,7 @@ export const homeScreens: ReactElement = (
     <Stack.Screen name="AddCleaning" component={AddCleaningScreen} />
     <Stack.Screen name="Cleaning" component={CleaningScreen} getId={({ params }) => params.cleaningId} />
     <Stack.Screen name="InterruptedRun" component={InterruptedRunScreen} />
+    <Stack.Screen name="OfferedRun" component={OfferedRunScreen} />
     <Stack.Screen name="Report" component={ReportScreen} getId={({ params }) => params.cleaningId} />
     <Stack.Screen name="Run" component={RunScreen} getId={({ params }) => params.cleaningId} />
     <Stack.Screen name="EditCleaning" component={EditCleaningScreen} />

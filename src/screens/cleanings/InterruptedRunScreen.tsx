@@ -1,64 +1,73 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { Thumbnail } from '@/components/photos/Thumbnail';
-import { Banner } from '@/components/ui/Banner';
+import { offerRun } from '@/api/cleanings';
+import { InterruptedBanner } from '@/components/run/InterruptedBanners';
+import { ReportView } from '@/components/run/ReportView';
 import { Button } from '@/components/ui/Button';
-import { Card } from '@/components/ui/Card';
-import { Row } from '@/components/ui/layout';
 import { Loaded } from '@/components/ui/Loaded';
 import { Body, Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
-import { changeQueue, useQueue } from '@/features/offline/queue';
+import { queue, useQueue } from '@/features/queue';
+import type { InterruptedRun } from '@/features/queue/state';
+import { useInterrupted } from '@/features/run/useInterrupted';
 import { useAction } from '@/hooks/useAction';
 import { t } from '@/i18n';
-import { dayText, grouped, placeText } from '@/i18n/format';
+import { grouped, placeText } from '@/i18n/format';
 import type { ScreenProps } from '@/navigation/routes';
 import { confirm } from '@/store/prompts';
 
-export function InterruptedRunScreen({ route, navigation }: ScreenProps<'InterruptedRun'>): ReactElement {
-  const { runId } = route.params;
-  const run = useQueue(({ interrupted }) => interrupted.find(({ id }) => id === runId) ?? null);
-  const discard = useAction(async () => {
+function KeptRun({ kept }: { kept: InterruptedRun }): ReactElement {
+  const navigation = useNavigation();
+  const { id, cleaning, run } = kept;
+  const { id: cleaningId, date } = cleaning;
+  const { offer, outside, standing } = useInterrupted(id);
+  const isCounted = standing === 'taken' || Boolean(outside);
+
+  const send = useAction(async () =>
+    queue.upload(kept, await offerRun({ offerId: id, cleaningId, date, run })),
+  );
+  const remove = useAction(async () => {
     const question = {
       title: t('interrupted.discardTitle'),
       body: t('interrupted.discardBody'),
-      action: t('common.discard'),
+      action: t('interrupted.remove'),
     };
-    if (!(await confirm({ ...question, destructive: true }))) return;
+    if (standing !== 'taken' && !(await confirm({ ...question, destructive: true }))) return;
     navigation.goBack();
-    changeQueue(({ interrupted }) => ({ interrupted: interrupted.filter(({ id }) => id !== runId) }));
+    queue.forgetInterrupted(id);
   });
+  const prefill = { id, cleaningId, date, placeText: placeText(cleaning), fee: grouped(cleaning.fee) };
 
   return (
-    <Screen title={t('interrupted.title')}>
-      <Loaded live={{ data: run }}>
-        {({ cleaning, reason, photoIds }) => {
-          const prefill = { date: cleaning.date, placeText: placeText(cleaning), fee: grouped(cleaning.fee) };
-          return (
-            <Body
-              footer={
-                <Button
-                  label={t('earnings.addOutside')}
-                  onPress={() => navigation.navigate('OutsideCleaning', prefill)}
-                />
-              }
-            >
-              <Banner
-                text={t(`problem.${reason}`)}
-                detail={`${prefill.placeText} · ${dayText(cleaning.date)}`}
+    <Body
+      footer={
+        (!offer || !isCounted) && (
+          <>
+            {!offer && <Button label={t('interrupted.send')} busy={send.busy} onPress={send.run} />}
+            {!isCounted && (
+              <Button
+                look="soft"
+                label={t('earnings.addOutside')}
+                onPress={() => navigation.navigate('OutsideCleaning', prefill)}
               />
-              <Text>{t('interrupted.body')}</Text>
-              <Card title={t('report.photos')}>
-                <Row wrap>
-                  {photoIds.map((photoId) => (
-                    <Thumbnail key={photoId} photoId={photoId} label={t('chat.photo')} />
-                  ))}
-                </Row>
-              </Card>
-              <Button look="danger" icon="trash-outline" label={t('common.discard')} onPress={discard.run} />
-            </Body>
-          );
-        }}
-      </Loaded>
+            )}
+          </>
+        )
+      }
+    >
+      <InterruptedBanner run={kept} />
+      {standing === 'unrecorded' && <Text>{t('interrupted.body')}</Text>}
+      <ReportView run={run} />
+      <Button look="danger" icon="trash-outline" label={t('interrupted.remove')} onPress={remove.run} />
+    </Body>
+  );
+}
+
+export function InterruptedRunScreen({ route }: ScreenProps<'InterruptedRun'>): ReactElement {
+  const kept = useQueue(({ interrupted }) => interrupted.find(({ id }) => id === route.params.runId) ?? null);
+  return (
+    <Screen title={t('interrupted.title')}>
+      <Loaded live={{ data: kept }}>{(found) => <KeptRun kept={found} />}</Loaded>
     </Screen>
   );
 }

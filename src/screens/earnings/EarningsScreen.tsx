@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import type { Cleaning } from '@domain/cleaning';
-import { monthlyTotal, type OutsideCleaning } from '@domain/earnings';
+import { earningsOf, type OutsideCleaning, totalOf } from '@domain/earnings';
 import { type Month, monthOf } from '@domain/time';
 import { managerMonthSource } from '@/api/cleanings';
 import { outsideMonthSource, settlementSource } from '@/api/earnings';
+import { Blank } from '@/components/ui/Blank';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { Blank } from '@/components/ui/Blank';
 import { Column } from '@/components/ui/layout';
 import { List } from '@/components/ui/List';
 import { MenuRow } from '@/components/ui/MenuRow';
@@ -19,7 +19,7 @@ import { useLive } from '@/hooks/useLive';
 import { useMember } from '@/hooks/useMember';
 import { useToday } from '@/hooks/useNow';
 import { t } from '@/i18n';
-import { accountText, dayText, grouped, placeText, won } from '@/i18n/format';
+import { accountText, dayText, placeText, won } from '@/i18n/format';
 
 function EarningCard({ earning }: { earning: Cleaning | OutsideCleaning }): ReactElement {
   const navigation = useNavigation();
@@ -27,7 +27,7 @@ function EarningCard({ earning }: { earning: Cleaning | OutsideCleaning }): Reac
   const isOutside = 'placeText' in earning;
   const open = (): void =>
     isOutside
-      ? navigation.navigate('OutsideCleaning', { id, date, placeText: earning.placeText, fee: grouped(fee) })
+      ? navigation.navigate('OutsideCleaning', { id, date })
       : navigation.navigate('Report', { cleaningId: id });
   return (
     <Card onPress={open}>
@@ -51,13 +51,8 @@ export function EarningsScreen(): ReactElement {
   const outside = useLive(outsideMonthSource(user.id, month));
   const account = useLive(settlementSource(user.id)).data;
 
-  const total = cleanings.data && outside.data && monthlyTotal(month, cleanings.data, outside.data);
-  const rows =
-    cleanings.data &&
-    outside.data &&
-    [...cleanings.data.filter(({ status }) => status === 'done'), ...outside.data].sort((a, b) =>
-      b.date.localeCompare(a.date),
-    );
+  const rows = cleanings.data && outside.data && earningsOf(cleanings.data, outside.data);
+  const total = rows && totalOf(rows);
 
   const header = (
     <Inset>

@@ -13,7 +13,7 @@ import { Blank } from '@/components/ui/Blank';
 import { Heading } from '@/components/ui/Heading';
 import { Segments } from '@/components/ui/Segments';
 import { Text } from '@/components/ui/Text';
-import { useQueue } from '@/features/offline/queue';
+import { useQueue } from '@/features/queue';
 import { useLive, usePaged } from '@/hooks/useLive';
 import { useMember } from '@/hooks/useMember';
 import { useNow, useToday } from '@/hooks/useNow';
