@@ -48,12 +48,23 @@ export const WINDOW_IN_ORDER: [(form: { windowStart: string; windowEnd: string }
 /** Full-width digits, as some keyboards type them, become plain ones. */
 export const typed = z.string().normalize('NFKC').trim();
 
-/** Won as people type it: `40000`, `40,000`, `₩40,000`, `40 000원`. `40.000` and `4,00` are ambiguous. */
+const IN_DIGITS = /^(\d+|\d{1,3}([, ]\d{3})+)$/;
+const IN_UNITS = /^(?=.*[만천])(?:(\d+(?:\.\d{1,2})?)\s*만)?\s*(?:(\d+)\s*천|(\d,?\d{3}))?$/;
+
+function wonIn(text: string): number {
+  const amount = text.replace(/^(₩|KRW)\s*|\s*(원|won|KRW)$/gi, '');
+  if (IN_DIGITS.test(amount)) return Math.min(Number(amount.replace(/\D/g, '')), Number.MAX_VALUE);
+  const [matched, tenThousands = '', thousands = '', rest = ''] = IN_UNITS.exec(amount) ?? [];
+  return matched
+    ? Math.round(Number(tenThousands) * 10_000) + Number(thousands) * 1000 + Number(rest.replace(',', ''))
+    : NaN;
+}
+
+/** Won as people type it: `40,000`, `₩40 000`, `4만원`, `3만 5천`. `40.000`, `4,00` and `4만5` are ambiguous. */
 export const feeText = typed
   .min(1, because('required'))
-  .regex(/^(₩|KRW)?\s*(\d+|\d{1,3}([, ]\d{3})+)\s*(원|won|KRW)?$/i, because('fee_format'))
-  .transform((text) => Number(text.replace(/\D/g, '')))
-  .pipe(z.number(because('fee_range')).max(MAX_FEE, because('fee_range')));
+  .transform(wonIn)
+  .pipe(z.number(because('fee_format')).max(MAX_FEE, because('fee_range')));
 
 export const MAX_QUANTITY = 999;
 

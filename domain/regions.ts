@@ -5,7 +5,8 @@ import provinces from './regions.json';
 
 interface Region {
   id: string;
-  province: Record<Language, string>;
+  /** `also` holds its official and everyday names. */
+  province: Record<Language, string> & { also: string[] };
   /** Null for a city that is one region as a whole. */
   district: Record<Language, string> | null;
 }
@@ -34,26 +35,39 @@ export function regionName(regionId: string, language: Language): string {
   return language === 'ko' ? `${province.ko} ${district.ko}` : `${district.en}, ${province.en}`;
 }
 
-/** Ids of the regions whose English or Korean name holds every word of `text`. */
+const isBorough = (word: string): boolean => /.(구|군|-gu|-gun)$/.test(word);
+
+const namesOf = ({ province: { en, ko, also } }: Region): string[] =>
+  [en, ko, ...also].map((name) => name.toLowerCase());
+
+/** Ids of the regions whose English or Korean names hold every word of `text`. */
 export function searchRegions(text: string): string[] {
-  const words = text.toLowerCase().split(/[\s,]+/);
-  return [...BY_ID.keys()].filter((regionId) => {
-    const names = `${regionName(regionId, 'en')} ${regionName(regionId, 'ko')}`.toLowerCase();
-    return words.every((word) => names.includes(word));
-  });
+  const words = text
+    .normalize()
+    .toLowerCase()
+    .trim()
+    .split(/[\s,]+/);
+  return REGIONS.filter((entry) => {
+    const names = [...namesOf(entry), entry.district?.en.toLowerCase(), entry.district?.ko].join(' ');
+    // A city that is one region as a whole is still found with one of its boroughs after it.
+    return words.every(
+      (word, index) => names.includes(word) || (index > 0 && !entry.district && isBorough(word)),
+    );
+  }).map((entry) => entry.id);
 }
 
 /** The region named by the parts of a reverse-geocoded address, or null when they name none or several. */
 export function regionOfAddress(parts: readonly string[]): string | null {
-  const words = parts.flatMap((part) => part.split(/\s+/));
-  const inDistrict = ({ district }: Region): boolean =>
-    words.some((word) => district && (word === district.ko || slug(word) === slug(district.en)));
-  const inProvince = ({ province }: Region): boolean =>
-    words.some((word) => word.startsWith(province.ko) || word.startsWith(province.en));
-  const [matches] = [
-    REGIONS.filter((entry) => inDistrict(entry) && inProvince(entry)),
-    REGIONS.filter((entry) => !entry.district && inProvince(entry)),
-    REGIONS.filter(inDistrict),
-  ].filter((found) => found.length > 0);
-  return matches?.length === 1 ? (matches[0]?.id ?? null) : null;
+  const words = parts.flatMap((part) => part.toLowerCase().split(/\s+/));
+  const inProvince = REGIONS.filter((entry) =>
+    namesOf(entry).some((name) => ` ${words.join(' ')} `.includes(` ${name} `)),
+  );
+  const inDistrict = (inProvince.length > 0 ? inProvince : REGIONS).filter(({ district }) =>
+    words.some((word) => district && (word === district.ko || slug(word) === slug(district.en))),
+  );
+  const wholeCities = inProvince.filter(
+    ({ district }) => !district && (inProvince.length === 1 || words.some(isBorough)),
+  );
+  const [match, another] = inDistrict.length > 0 ? inDistrict : wholeCities;
+  return match && !another ? match.id : null;
 }

@@ -12,20 +12,33 @@ const outcome = (schema, input) => {
   return error ? error.issues[0].message : data;
 };
 
-test.each(['40000', '40,000', ' 40,000 ', '₩40,000', '￦ 40,000', '40,000원', '40 000', '４０，０００'])(
-  'the fee %j is 40,000',
-  (typed) => {
-    expect(outcome(feeText, typed)).toBe(40_000);
-  },
-);
+test.each([
+  '40000',
+  '40,000',
+  ' 40,000 ',
+  '₩40,000',
+  '￦ 40,000',
+  '40,000원',
+  '40 000',
+  '４０，０００',
+  '4만원',
+  '4 만',
+  '4.0만 원',
+])('the fee %j is 40,000', (typed) => {
+  expect(outcome(feeText, typed)).toBe(40_000);
+});
 
 test.each([
-  ...['40.000', '4,00', '-1', '4e4', 'forty'].map((typed) => [typed, 'fee_format']),
+  ...['40.000', '4,00', '-1', '4e4', 'forty', '4만5', '만', '원'].map((typed) => [typed, 'fee_format']),
   ['1,000,001', 'fee_range'],
   ['9'.repeat(400), 'fee_range'],
   [' ', 'required'],
 ])('the fee %j is refused as %s', (typed, error) => {
   expect(outcome(feeText, typed)).toBe(error);
+});
+
+test.each(['3만5천원', '3.5만', '3만 5,000원'])('the fee %j is 35,000', (typed) => {
+  expect(outcome(feeText, typed)).toBe(35_000);
 });
 
 test('every fee reads back from the way it is shown', () => {
@@ -59,6 +72,27 @@ test('regions are found in either language, and no two share a name', () => {
   for (const language of ['en', 'ko'])
     expect(new Set(all.map((id) => regionName(id, language))).size).toBe(all.length);
   expect(all.filter((id) => !/^[a-z-]{1,64}$/.test(id))).toEqual([]);
+});
+
+test.each([
+  ['서울시 마포구', 1],
+  ['서울특별시', 25],
+  ['경기도', 31],
+  ['제주도', 2],
+  ['충청남도', 15],
+  ['인천광역시 중구', 1],
+])('%s finds %i regions', (text, count) => {
+  expect(searchRegions(text)).toHaveLength(count);
+});
+
+test.each([
+  ['전남광주통합특별시 북구', 'gwangju'],
+  ['전남광주통합특별시 여수시', 'jeonnam-yeosu'],
+  ['경상남도 고성군', 'gyeongnam-goseong'],
+  ['경기도 광주시', 'gyeonggi-gwangju'],
+  ['경상북도 북구', null],
+])('the address %s is in %s', (address, expected) => {
+  expect(regionOfAddress([address])).toBe(expected);
 });
 
 test('an address suggests a region only when it names exactly one', () => {
