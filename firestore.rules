@@ -161,7 +161,8 @@ service cloud.firestore {
 
     match /manuals/{accommodationId} {
       allow get: if isHostOf(accommodationId) || mayEnter(accommodationId);
-      allow create, update: if isHostOf(accommodationId) && hasExactly(accommodationId, ['text', 'changedAt'])
+      allow create, update: if isHostOf(accommodationId) && hasExactly(accommodationId, ['text', 'marks', 'changedAt'])
+        && isText(incoming().marks, 0, 100000) && incoming().marks.matches('[0-9:,]*')
         && incoming().changedAt == request.time && isText(incoming().text, 0, 20000);
     }
 

@@ -4,6 +4,7 @@ import type { CallableRequest } from 'firebase-functions/https';
 import type { Role } from '@domain/account';
 import type { CallableInput, CallableName, CallableResult } from '@domain/callables';
 import { byStartTime, type Cleaning } from '@domain/cleaning';
+import type { Manual } from '@domain/manual';
 import type { RunPhotoKind } from '@domain/photo';
 import {
   type AccessInfo,
@@ -81,7 +82,7 @@ export interface Details {
   /** Minimum quantities by name. */
   supplies: Record<string, number>;
   access: AccessInfo;
-  manual: string;
+  manual: Manual;
 }
 
 export async function describePlace(
@@ -109,7 +110,7 @@ export async function describePlace(
   });
   batch.set(db.doc(`manuals/${accommodationId}`), {
     id: accommodationId,
-    text: details.manual,
+    ...details.manual,
     changedAt: FieldValue.serverTimestamp(),
   });
   await batch.commit();

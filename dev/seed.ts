@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { Timestamp } from 'firebase-admin/firestore';
+import { manualOf } from '@domain/manual';
 import { applicationId } from '@domain/postings';
 import {
   addDays,
@@ -41,8 +42,15 @@ export const detailsOf = (address: string, doorCode: string): Details => ({
   },
   supplies: { 'Toilet paper': 4, 'Bottled water': 2, Shampoo: 1 },
   access: { address, doorCode, instructions: 'Wake the keypad with your palm, then enter the code.' },
-  manual:
-    '## Before you leave\n\n- Set the boiler to **away**\n- Close every window\n\nSpare linen is in the hall cupboard.',
+  manual: manualOf([
+    ['Before you leave', 'heading'],
+    ['\n'],
+    ['Set the boiler to ', 'list'],
+    ['away', 'list', 'bold'],
+    ['\n'],
+    ['Close every window', 'list'],
+    ['\nSpare linen is in the hall cupboard.'],
+  ]),
 });
 
 type People = Record<keyof typeof LOGINS, Person>;

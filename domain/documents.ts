@@ -5,15 +5,10 @@ import { cleaningSchema } from './cleaning';
 import { outsideCleaningSchema } from './earnings';
 import { feedSchema, syncRoundSchema } from './feeds/feed';
 import { bookingSchema } from './feeds/stays';
+import { manualSchema } from './manual';
 import { inboxRowSchema, outboxEntrySchema } from './notices/outbox';
 import { offeredRunSchema } from './offeredRun';
-import {
-  accessInfoSchema,
-  accommodationSchema,
-  checklistItemSchema,
-  manualSchema,
-  supplyItemSchema,
-} from './place';
+import { accessInfoSchema, accommodationSchema, checklistItemSchema, supplyItemSchema } from './place';
 import { applicationSchema, postingSchema } from './postings';
 import { questionSchema } from './question';
 import { relationSchema } from './relation';

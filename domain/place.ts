@@ -79,11 +79,6 @@ export const accessInfoSchema = z.object({
 });
 export type AccessInfo = z.output<typeof accessInfoSchema>;
 
-export const manualForm = z.object({ text: optionalText(20_000) });
-
-export const manualSchema = z.object({ text: z.string() });
-export type Manual = z.output<typeof manualSchema>;
-
 export const zoneName = requiredText(40);
 export const checklistLine = z.object({ id, zone: zoneName, label: requiredText(120) });
 export type ChecklistLine = z.output<typeof checklistLine>;

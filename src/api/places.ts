@@ -1,10 +1,10 @@
 import { serverTimestamp } from 'firebase/firestore';
 import { collectionPath, type Documents } from '@domain/documents';
+import type { Manual } from '@domain/manual';
 import {
   type AccessInfo,
   type Accommodation,
   accommodationSchema,
-  type Manual,
   NEVER_SYNCED,
   type PlaceRow,
 } from '@domain/place';
@@ -41,7 +41,7 @@ export const accessSource = (accommodationId: string): Source<AccessInfo> =>
   }));
 
 export const manualSource = (accommodationId: string): Source<Manual> =>
-  mapSource(documentSource('manuals', accommodationId), (stored) => ({ text: stored?.text ?? '' }));
+  mapSource(documentSource('manuals', accommodationId), (stored) => stored ?? { text: '', marks: '' });
 
 type Lists = Pick<Documents, 'checklist' | 'supplies'>;
 

@@ -5,7 +5,6 @@ import { feedForm } from '@domain/feeds/feed';
 import { feeText } from '@domain/fields';
 import { regionName, regionOfAddress, searchRegions } from '@domain/regions';
 import { appSettings, readSettings } from '@/config/settings';
-import { applyFormat } from '@/features/manual/formatting';
 
 const outcome = (schema, input) => {
   const { data, error } = schema.safeParse(input);
@@ -100,12 +99,6 @@ test('an address suggests a region only when it names exactly one', () => {
   expect(regionOfAddress(['Busan', 'Jung-gu'])).toBe('busan-jung');
   expect(regionOfAddress(['중구'])).toBeNull();
   expect(regionOfAddress(['Tokyo'])).toBeNull();
-});
-
-test("the manual's toolbar marks the selection", () => {
-  expect(applyFormat('lock the door', { start: 4, end: 9 }, 'bold', 'text')).toBe('lock **the** door');
-  expect(applyFormat('', { start: 0, end: 0 }, 'italic', 'text')).toBe('*text*');
-  expect(applyFormat('a\nbb\nc', { start: 3, end: 6 }, 'list', 'text')).toBe('a\n- bb\n- c');
 });
 
 test('a missing setting is named', () => {

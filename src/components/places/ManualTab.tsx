@@ -1,7 +1,17 @@
 import { type ReactElement, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
-import { type Accommodation, type Manual, manualForm } from '@domain/place';
+import {
+  type Format,
+  FORMATS,
+  type Manual,
+  manualForm,
+  type TextRange,
+  toggleFormat,
+  withText,
+} from '@domain/manual';
+import type { Accommodation } from '@domain/place';
+import { isSame } from '@domain/rebase';
 import { manualSource, saveManual } from '@/api/places';
 import { Submit } from '@/components/form/Submit';
 import { TextField } from '@/components/form/TextField';
@@ -10,20 +20,27 @@ import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/layout';
 import { Loaded } from '@/components/ui/Loaded';
 import { Body } from '@/components/ui/Screen';
-import { applyFormat, type Format, type TextRange } from '@/features/manual/formatting';
-import { useEditor } from '@/hooks/useEditor';
 import { useLive } from '@/hooks/useLive';
+import { useStoredEditor } from '@/hooks/useStoredEditor';
 import { t } from '@/i18n';
 import { ManualView } from './ManualView';
 
-const FORMATS: Format[] = ['heading', 'bold', 'italic', 'list'];
-
 function ManualForm({ accommodationId, stored }: { accommodationId: string; stored: Manual }): ReactElement {
-  const form = useEditor(manualForm, stored, (manual) => saveManual(accommodationId, manual), 'stay');
-  const text = useWatch({ control: form.control, name: 'text' });
+  const form = useStoredEditor(
+    manualForm,
+    stored,
+    (edited) => (isSame(edited, stored) ? Promise.resolve() : saveManual(accommodationId, edited)),
+    'stay',
+  );
+  const [text, marks] = useWatch({ control: form.control, name: ['text', 'marks'] });
+  const manual = { text, marks };
   const [selection, setSelection] = useState<TextRange>({ start: text.length, end: text.length });
-  const apply = (format: Format): void =>
-    form.setValue('text', applyFormat(text, selection, format, t('manual.sample')), { shouldDirty: true });
+
+  function set(edited: Manual): void {
+    for (const field of ['marks', 'text'] as const)
+      form.setValue(field, edited[field], { shouldDirty: true, shouldValidate: true });
+  }
+  const apply = (format: Format): void => set(toggleFormat(manual, selection, format, t('manual.sample')));
   return (
     <Body footer={<Submit form={form} />}>
       <Row wrap role="toolbar">
@@ -38,12 +55,13 @@ function ManualForm({ accommodationId, stored }: { accommodationId: string; stor
         name="text"
         label={t('placeTab.manual')}
         placeholder={t('manual.placeholder')}
+        onChangeText={(typed) => set(withText(form.getValues(), typed))}
         onSelectionChange={(event) => setSelection(event.nativeEvent.selection)}
         style={styles.editor}
       />
       {text.trim() ? (
         <Card title={t('manual.preview')}>
-          <ManualView text={text} />
+          <ManualView manual={manual} />
         </Card>
       ) : null}
     </Body>
@@ -58,4 +76,4 @@ export function ManualTab({ place }: { place: Accommodation }): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ editor: { height: 200 } });
+const styles = StyleSheet.create({ editor: { minHeight: 200 } });

@@ -1,63 +1,59 @@
-import { type ReactElement, type ReactNode, useMemo } from 'react';
-import { type TextStyle, View } from 'react-native';
-import { Renderer, useMarkdown, type useMarkdownHookOptions } from 'react-native-marked';
-import { type Colors, type, useColors } from '@/theme';
+import { openURL } from 'expo-linking';
+import type { ReactElement } from 'react';
+import { StyleSheet, Text as NativeText } from 'react-native';
+import { linesOf, type Manual, type ManualLine } from '@domain/manual';
+import { Column, Row } from '@/components/ui/layout';
+import { Text } from '@/components/ui/Text';
+import { space, useColors } from '@/theme';
 
-/** A manual is somebody else's text: it loads nothing, and links only to the web, a number or an address. */
-class ManualRenderer extends Renderer {
-  override link(children: string | ReactNode[], href: string, styles?: TextStyle): ReactNode {
-    return /^(https?|tel|mailto):/i.test(href)
-      ? super.link(children, href, styles, href)
-      : this.text(children);
-  }
+const LINK = /(https?:\/\/[!-~]*[\w/])/;
 
-  override image(uri: string, alt?: string): ReactNode {
-    return this.link(alt || uri, uri, this.linkStyle);
-  }
-
-  override linkImage(href: string, _imageUrl: string, alt?: string): ReactNode {
-    return this.image(href, alt);
-  }
-
-  constructor(private readonly linkStyle: TextStyle) {
-    super();
-  }
-}
-
-function optionsFor(colors: Colors): useMarkdownHookOptions {
-  const link = {
-    ...type.body,
-    color: colors.primary,
-    fontStyle: 'normal',
-    textDecorationLine: 'underline',
-  } as const;
-  const heading = { ...type.heading, borderBottomWidth: 0 };
-  return {
-    renderer: new ManualRenderer(link),
-    theme: {
-      colors: { text: colors.text, link: colors.primary, border: colors.border, code: colors.neutralTint },
-    },
-    styles: {
-      text: type.body,
-      li: type.body,
-      em: type.body,
-      strong: type.strong,
-      link,
-      h1: heading,
-      h2: heading,
-      h3: type.strong,
-    },
-  };
-}
-
-export function ManualView({ text }: { text: string }): ReactElement {
-  const colors = useColors();
-  return (
-    <View>
-      {useMarkdown(
-        text,
-        useMemo(() => optionsFor(colors), [colors]),
-      )}
-    </View>
+function Piece({ text, bold, italic }: ManualLine['pieces'][number]): ReactElement[] {
+  const { primary } = useColors();
+  const style = [bold && styles.bold, italic && styles.italic];
+  return text.split(LINK).map((part, index) =>
+    index % 2 ? (
+      <NativeText
+        key={index}
+        role="link"
+        onPress={() => void openURL(part)}
+        style={[style, styles.link, { color: primary }]}
+      >
+        {part}
+      </NativeText>
+    ) : (
+      <NativeText key={index} style={style}>
+        {part}
+      </NativeText>
+    ),
   );
 }
+
+/** Shows every character of a manual. */
+export function ManualView({ manual }: { manual: Manual }): ReactElement {
+  return (
+    <Column gap="xs">
+      {linesOf(manual).map(({ kind, pieces }, index) => (
+        <Row key={index} top style={styles.line}>
+          {kind === 'list' && <Text aria-hidden>•</Text>}
+          <Text
+            selectable
+            fill
+            {...(kind === 'heading' && { role: 'heading', 'aria-level': 3, variant: 'heading' })}
+          >
+            {pieces.map((piece, at) => (
+              <Piece key={at} {...piece} />
+            ))}
+          </Text>
+        </Row>
+      ))}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { minHeight: space.xs },
+  bold: { fontWeight: '700' },
+  italic: { fontStyle: 'italic' },
+  link: { textDecorationLine: 'underline' },
+});

@@ -49,7 +49,11 @@ function Details({ accommodationId }: { accommodationId: string }): ReactElement
           </Card>
           {manual && (
             <Card title={t('placeTab.manual')}>
-              <ManualView text={manual.text || t('manual.none')} />
+              {manual.text.trim() ? (
+                <ManualView manual={manual} />
+              ) : (
+                <Text color="muted">{t('manual.none')}</Text>
+              )}
             </Card>
           )}
         </Body>
