@@ -62,6 +62,11 @@ service cloud.firestore {
     function isDay(value) {
       return value is string && value.matches('[0-9]{4}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])');
     }
+    // A day in Seoul ends at 15:00 UTC.
+    function hasNotPassed(day, at) {
+      return at < timestamp.date(int(day[0:4]), int(day[5:7]), int(day[8:10])).toMillis() + 15 * 3600000;
+    }
+
     function isWindow(start, end) {
       return start < end && (start + end).matches('(([01][0-9]|2[0-3]):[0-5][0-9]){2}') && start.size() == 5;
     }
@@ -265,14 +270,16 @@ service cloud.firestore {
         && hasExactly(postingId, ['hostId', 'region', 'startDate', 'endDate', 'fee', 'description', 'status', 'createdAt'])
         && incoming().hostId == me() && incoming().status == 'open' && incoming().createdAt is int
         && isId(incoming().region) && isFee(incoming().fee) && isText(incoming().description, 1, 2000)
-        && isDay(incoming().startDate) && isDay(incoming().endDate) && incoming().startDate <= incoming().endDate;
+        && isDay(incoming().startDate) && isDay(incoming().endDate) && incoming().startDate <= incoming().endDate
+        && hasNotPassed(incoming().endDate, incoming().createdAt);
       allow update: if isMe(resource.data.hostId) && changesOnly(['status'])
         && resource.data.status == 'open' && incoming().status in ['open', 'closed'];
     }
 
     match /applications/{applicationId} {
       function isOpenToMe(posting) {
-        return posting.status == 'open' && posting.hostId == incoming().hostId && posting.hostId != me();
+        return posting.status == 'open' && posting.hostId == incoming().hostId && posting.hostId != me()
+          && hasNotPassed(posting.endDate, incoming().createdAt);
       }
 
       allow get: if isMe(applicationId.split('_')[1]);

@@ -73,6 +73,7 @@ export const profileSchema = z.object({
   photoId: reference.nullable(),
   portfolioIds: z.array(reference),
   hidden: z.boolean(),
+  searchKeys: z.array(z.string()).default([]),
 });
 export type ManagerProfile = z.output<typeof profileSchema>;
 
@@ -109,5 +110,7 @@ export const settlementAccountSchema = z.object({
   bankName: z.string(),
   holderName: z.string(),
   lastDigits: z.string(),
+  /** Whether hosts for whom she has finished a cleaning may see the whole account. */
+  shared: z.boolean().default(false),
 });
 export type SettlementAccount = z.output<typeof settlementAccountSchema>;

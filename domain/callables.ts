@@ -27,6 +27,8 @@ export const CALLABLE_INPUTS = {
   readInbox: z.object({}),
   stopWorkingWith: z.object({ hostId: id, stopped: z.boolean() }),
   saveSettlementAccount: settlementForm,
+  shareSettlementAccount: z.object({ shared: z.boolean() }),
+  showSettlementAccount: z.object({ managerId: id }),
   requestDeletion: z.object({ confirmed: z.literal(true) }),
   /** With `url`, that calendar is linked first. */
   syncNow: z.object({ accommodationId: id, url: feedUrl.nullish() }),
@@ -62,6 +64,7 @@ export const CALLABLE_INPUTS = {
 };
 
 interface Results {
+  showSettlementAccount: z.output<typeof settlementForm> | null;
   syncNow: { error: SyncError | null };
   previewCalendar: { error: SyncError } | Pick<LinkedCalendar, 'platform' | 'checkouts'>;
   recordRun: Run;

@@ -1,4 +1,4 @@
-import type { z } from 'zod';
+import { z } from 'zod';
 import { profileSchema, settlementAccountSchema, userSchema } from './account';
 import { messageSchema, readMarkSchema, threadSchema } from './chat';
 import { cleaningSchema } from './cleaning';
@@ -14,6 +14,7 @@ import { questionSchema } from './question';
 import { relationSchema } from './relation';
 import { releaseSchema } from './release';
 import { runSchema } from './run';
+import { termsSchema } from './schedule';
 
 /** The collections that the app reads, by name. The server adds its own in `functions/src/data/schemas.ts`. */
 export const DOCUMENTS = {
@@ -28,6 +29,8 @@ export const DOCUMENTS = {
   syncRounds: syncRoundSchema,
   accessInfo: accessInfoSchema,
   manuals: manualSchema,
+  /** The part of the server's record that its host is shown. */
+  schedules: z.object({ terms: termsSchema }),
   bookings: bookingSchema,
   cleanings: cleaningSchema,
   runs: runSchema,

@@ -19,6 +19,9 @@ export const FIELD_ERRORS = [
   'account_number',
   'too_many',
   'done_or_not',
+  'empty_zone',
+  'same_zone',
+  'date_passed',
 ] as const;
 export type FieldError = (typeof FIELD_ERRORS)[number];
 

@@ -24,3 +24,6 @@ export const chunks = <T>(items: readonly T[], size: number): T[][] =>
 export const uniqueById = <T extends { id: string }>(items: readonly T[]): T[] => [
   ...new Map(items.map((item) => [item.id, item])).values(),
 ];
+
+export const toggled = <T>(all: T[], one: T): T[] =>
+  all.includes(one) ? all.filter((each) => each !== one) : [...all, one];

@@ -65,7 +65,8 @@ export function withText(manual: Manual, text: string): Manual {
   // Typing Korean rewrites the last syllable at every key, so what replaces a character takes its formats.
   const inherited = head + tail < old.length ? right : (left & right) | ((left || right) & OF_LINE);
   const added = text.slice(head, text.length - tail);
-  const firstLine = `${added}\n`.indexOf('\n');
+  const isAboveLine = added.endsWith('\n') && (head === 0 || old[head - 1] === '\n');
+  const firstLine = isAboveLine ? 0 : `${added}\n`.indexOf('\n');
   return pack(text, [
     ...formats.slice(0, head),
     ...Array.from({ length: added.length }, (_, index) => (index < firstLine ? inherited : 0)),

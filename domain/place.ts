@@ -1,10 +1,22 @@
 import { z } from 'zod';
 import { SYNC_ERRORS } from './feeds/syncError';
-import { because, feeText, id, optionalText, quantityText, requiredText, timeOfDay } from './fields';
+import {
+  because,
+  feeText,
+  id,
+  optionalText,
+  quantityText,
+  requiredText,
+  timeOfDay,
+  WINDOW_IN_ORDER,
+} from './fields';
+import { present, uniqueById } from './lists';
+import { editedFields, isSame } from './rebase';
 import { region } from './regions';
 import { instant, orNull, reference } from './stored';
 
 export const MAX_CHECKLIST_ITEMS = 200;
+export const MAX_PLACES = 500;
 export const MAX_SUPPLIES = 100;
 
 export const DEFAULT_WINDOW = { windowStart: '11:00', windowEnd: '15:00' } as const;
@@ -12,19 +24,56 @@ export const DEFAULT_WINDOW = { windowStart: '11:00', windowEnd: '15:00' } as co
 export const SLOTS = ['dedicated', 'backup'] as const;
 export type Slot = (typeof SLOTS)[number];
 
-const placeRow = z.object({
-  id,
-  name: requiredText(60),
-  region,
-  feeAmount: feeText,
-  dedicatedManagerId: id.nullable(),
-  backupManagerId: id.nullable(),
-});
+const placeRow = z
+  .object({
+    id,
+    name: requiredText(60),
+    region,
+    feeAmount: feeText,
+    dedicatedManagerId: id.nullable(),
+    backupManagerId: id.nullable(),
+    windowStart: timeOfDay,
+    windowEnd: timeOfDay,
+  })
+  .refine(...WINDOW_IN_ORDER);
 export type PlaceRow = z.output<typeof placeRow>;
 
+/** A row of the editor. An added one has `blank`, which is the row as it was added. */
+export type TypedRow = z.input<typeof placeRow> & { blank?: z.input<typeof placeRow> };
+
+const unlessUntouched = ({ blank, ...row }: TypedRow): z.input<typeof placeRow> | null =>
+  isSame(row, blank) ? null : row;
+
 export const placesForm = z.object({
-  rows: z.array(placeRow),
+  rows: z.array(z.custom<TypedRow>().transform(unlessUntouched).pipe(placeRow.nullable())).transform(present),
 });
+
+export type PlaceDoubt = 'lowFee' | 'sameName' | 'bothSlots';
+
+/** What in the edits to a host's places is allowed, but probably not meant. */
+export function doubtsAbout(
+  rows: PlaceRow[],
+  stored: Accommodation[],
+): { doubt: PlaceDoubt; row: PlaceRow }[] {
+  const all = uniqueById([...stored.filter(({ archived }) => !archived), ...rows]);
+  const nameKey = ({ name }: PlaceRow): string => name.normalize().toLowerCase().replace(/\s/g, '');
+  return rows.flatMap((row) => {
+    const edited = editedFields(stored.find((place) => place.id === row.id) ?? {}, row);
+    const doubts: [PlaceDoubt, unknown][] = [
+      ['lowFee', edited.feeAmount && row.feeAmount < 1000],
+      [
+        'sameName',
+        edited.name && all.some((other) => other.id !== row.id && nameKey(other) === nameKey(row)),
+      ],
+      [
+        'bothSlots',
+        (edited.dedicatedManagerId ?? edited.backupManagerId) &&
+          row.dedicatedManagerId === row.backupManagerId,
+      ],
+    ];
+    return doubts.flatMap(([doubt, holds]) => (holds ? { doubt, row } : []));
+  });
+}
 
 /** The fields of an accommodation that only the server changes. */
 const syncState = z.object({
@@ -80,7 +129,9 @@ export const accessInfoSchema = z.object({
 export type AccessInfo = z.output<typeof accessInfoSchema>;
 
 export const zoneName = requiredText(40);
-export const checklistLine = z.object({ id, zone: zoneName, label: requiredText(120) });
+const LABEL_LENGTH = 120;
+
+export const checklistLine = z.object({ id, zone: zoneName, label: requiredText(LABEL_LENGTH) });
 export type ChecklistLine = z.output<typeof checklistLine>;
 
 export const checklistItemSchema = z.object({
@@ -95,8 +146,18 @@ export const checklistForm = z.object({
   zones: z
     .array(
       z.object({
+        id: z.string(),
         name: zoneName,
-        items: z.array(checklistLine.omit({ zone: true })).min(1, because('required')),
+        items: z
+          .array(z.object({ id, label: optionalText(LABEL_LENGTH) }))
+          .overwrite((items) => items.filter(({ label }) => label !== ''))
+          .min(1, because('empty_zone')),
+      }),
+    )
+    .superRefine((zones, context) =>
+      zones.forEach(({ name }, index) => {
+        if (zones.findIndex((zone) => zone.name === name) < index)
+          context.addIssue({ code: 'custom', path: [index, 'name'], message: because('same_zone').error });
       }),
     )
     .refine(

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { because, day, feeText, id, optionalText, requiredText } from './fields';
+import { SLOTS } from './place';
 import { region } from './regions';
 import { instant, reference } from './stored';
 import type { Day } from './time';
@@ -26,6 +27,8 @@ export type Posting = z.output<typeof postingSchema>;
 /** One whose dates have passed is over, whatever its status. */
 export const isOpenPosting = ({ status, endDate }: Posting, today: Day): boolean =>
   status === 'open' && endDate >= today;
+
+export const hiringForm = z.object({ accommodationId: id, slot: z.enum(SLOTS), fee: feeText });
 
 export const applicationForm = z.object({ message: optionalText(500) });
 

@@ -11,7 +11,7 @@ import { Refusal, type RefusalReason } from '@domain/refusal';
 import { requestDeletion } from './accounts/deletion';
 import { stopWorkingWith } from './accounts/relations';
 import { addRole } from './accounts/roles';
-import { saveSettlementAccount } from './accounts/settlement';
+import { saveSettlementAccount, shareSettlementAccount, showSettlementAccount } from './accounts/settlement';
 import type { Caller, Handler } from './callable';
 import {
   addCleaning,
@@ -43,6 +43,8 @@ const ACTIONS: { [Name in CallableName]: [Audience, Handler<Name>] } = {
   addRole: ['newcomer', addRole],
   requestDeletion: ['member', requestDeletion],
   saveSettlementAccount: ['manager', saveSettlementAccount],
+  shareSettlementAccount: ['manager', shareSettlementAccount],
+  showSettlementAccount: ['host', showSettlementAccount],
   registerPushToken: ['member', registerPushToken],
   releasePushToken: ['member', releasePushToken],
   forgetDevice: ['anyone', forgetDevice],

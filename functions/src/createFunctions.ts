@@ -3,6 +3,7 @@ import { type CallableFunction, onCall } from 'firebase-functions/https';
 import * as logger from 'firebase-functions/logger';
 import { onSchedule, type ScheduleFunction, type ScheduleOptions } from 'firebase-functions/scheduler';
 import { FUNCTIONS_REGION } from '@domain/callables';
+import { followProfile } from './accounts/followProfile';
 import { followUser } from './accounts/followUser';
 import { purgeAccounts } from './accounts/purge';
 import { act } from './act';
@@ -58,6 +59,9 @@ export function createFunctions(services: () => Services): Functions {
     ),
     onUserChanged: onDocumentUpdated({ ...trigger, document: 'users/{id}' }, ({ data }) =>
       work(followUser, changeOf('users', data)),
+    ),
+    onProfileChanged: onDocumentUpdated({ ...trigger, document: 'managerProfiles/{id}' }, ({ data }) =>
+      work(followProfile, changeOf('managerProfiles', data)),
     ),
     onPostingChanged: onDocumentUpdated({ ...trigger, document: 'jobPostings/{id}' }, ({ params }) =>
       work(followPosting, params.id),

@@ -84,6 +84,9 @@ export const inMonth = (month: Month): Filter[] => [
   ['date', '<=', `${month}-31`],
 ];
 
+export const doneInMonthSource = (hostId: string, month: Month): Source<Cleaning[]> =>
+  soonestFirst('host', hostId, [['status', '==', 'done'], ...inMonth(month)]);
+
 export const managerMonthSource = (managerId: string, month: Month): Source<Cleaning[]> =>
   soonestFirst('manager', managerId, inMonth(month));
 

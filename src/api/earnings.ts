@@ -33,3 +33,6 @@ export const removeOutsideCleaning = (id: string): Promise<void> =>
   write((transaction) => transaction.delete(ref('outsideCleanings', id)));
 
 export const saveSettlementAccount = serverAction('saveSettlementAccount');
+
+export const shareSettlementAccount = serverAction('shareSettlementAccount');
+export const showSettlementAccount = serverAction('showSettlementAccount');

@@ -1,15 +1,13 @@
+import { randomUUID } from 'expo-crypto';
 import { serverTimestamp } from 'firebase/firestore';
 import { collectionPath, type Documents } from '@domain/documents';
 import type { Manual } from '@domain/manual';
-import {
-  type AccessInfo,
-  type Accommodation,
-  accommodationSchema,
-  NEVER_SYNCED,
-  type PlaceRow,
-} from '@domain/place';
+import { type AccessInfo, type Accommodation, NEVER_SYNCED, type PlaceRow } from '@domain/place';
+import { questionId } from '@domain/question';
+import { editedFields } from '@domain/rebase';
 import type { Source } from '@/store/live';
 import { currentUser } from '@/store/session';
+import { serverAction } from './call';
 import { documentSource, listSource, mapSource, ref, write } from './firestore';
 
 export const placesSource = (hostId: string): Source<Accommodation[]> =>
@@ -33,15 +31,18 @@ export const failingPlacesSource = (hostId: string, max: number): Source<Accommo
     max,
   });
 
+const NO_ACCESS_INFO: AccessInfo = { address: '', doorCode: '', instructions: '' };
+
 export const accessSource = (accommodationId: string): Source<AccessInfo> =>
-  mapSource(documentSource('accessInfo', accommodationId), (stored) => ({
-    address: stored?.address ?? '',
-    doorCode: stored?.doorCode ?? '',
-    instructions: stored?.instructions ?? '',
-  }));
+  mapSource(documentSource('accessInfo', accommodationId), (stored) => stored ?? NO_ACCESS_INFO);
 
 export const manualSource = (accommodationId: string): Source<Manual> =>
   mapSource(documentSource('manuals', accommodationId), (stored) => stored ?? { text: '', marks: '' });
+
+export const termsSource = (accommodationId: string): Source<Documents['schedules'] | null> =>
+  documentSource('schedules', accommodationId);
+
+export const endTerm = serverAction('endTerm');
 
 type Lists = Pick<Documents, 'checklist' | 'supplies'>;
 
@@ -51,18 +52,29 @@ export const placeListSource = <List extends keyof Lists>(
 ): Source<Lists[List][]> => listSource(list, { parentId: accommodationId, order: ['order'] });
 
 /** Of a known place only the edited fields are written, so that a change made elsewhere meanwhile is kept. */
-export function savePlaces(rows: PlaceRow[], known: PlaceRow[]): Promise<void> {
+export function savePlaces(
+  rows: (PlaceRow & Partial<Pick<Accommodation, 'keptIds'>>)[],
+  known: Accommodation[],
+): Promise<void> {
+  const changes = rows
+    .map((row) => {
+      const stored = known.find(({ id }) => id === row.id);
+      return { row, stored, edited: editedFields(stored ?? {}, row) };
+    })
+    .filter(({ edited }) => Object.keys(edited).length > 0);
+  const saveId = `${changes[0]?.row.id}_${randomUUID()}`;
   return write((transaction) => {
-    for (const row of rows) {
+    for (const { row, stored, edited } of changes) {
       const target = ref('accommodations', row.id);
-      const before: Record<string, unknown> | undefined = known.find(({ id }) => id === row.id);
-      const edited = Object.entries(row).filter(([field, value]) => value !== before?.[field]);
-      if (!before)
-        transaction.set(
-          target,
-          accommodationSchema.parse({ ...row, ...NEVER_SYNCED, hostId: currentUser().id, archived: false }),
-        );
-      else if (edited.length > 0) transaction.update(target, Object.fromEntries(edited));
+      if (stored) transaction.update(target, { ...edited, saveId });
+      else
+        transaction.set(target, {
+          ...row,
+          ...NEVER_SYNCED,
+          hostId: currentUser().id,
+          archived: false,
+          saveId,
+        });
     }
   });
 }
@@ -70,17 +82,27 @@ export function savePlaces(rows: PlaceRow[], known: PlaceRow[]): Promise<void> {
 export const setArchived = (accommodationId: string, archived: boolean): Promise<void> =>
   write((transaction) => transaction.update(ref('accommodations', accommodationId), { archived }));
 
-export const saveAccess = (id: string, access: AccessInfo): Promise<void> =>
-  write((transaction) =>
-    transaction.set(ref('accessInfo', id), { id, ...access, changedAt: serverTimestamp() }),
-  );
+/** A new door code answers the question whether to change it. */
+export const saveAccess = (id: string, edited: Partial<AccessInfo>): Promise<void> =>
+  write(async (transaction) => {
+    if (Object.keys(edited).length === 0) return;
+    const stored = (await transaction.get(ref('accessInfo', id))).data();
+    transaction.set(ref('accessInfo', id), {
+      id,
+      ...NO_ACCESS_INFO,
+      ...stored,
+      ...edited,
+      changedAt: serverTimestamp(),
+    });
+    if ('doorCode' in edited) transaction.delete(ref('questions', questionId(id, 'code')));
+  });
 
 export const saveManual = (id: string, manual: Manual): Promise<void> =>
   write((transaction) =>
     transaction.set(ref('manuals', id), { id, ...manual, changedAt: serverTimestamp() }),
   );
 
-/** Replaces the `stored` items by `items`, in their order. */
+/** Writes what takes the `stored` items to `items`, in their order, and nothing else. */
 export function savePlaceList<List extends keyof Lists>(
   accommodationId: string,
   list: List,
@@ -90,7 +112,10 @@ export function savePlaceList<List extends keyof Lists>(
   const path = collectionPath(list, accommodationId);
   const keptIds = new Set(items.map(({ id }) => id));
   return write((transaction) => {
-    items.forEach((item, order) => transaction.set(ref(path, item.id), { ...item, order }));
+    items.forEach((item, order) => {
+      const edited = editedFields<object>(stored.find(({ id }) => id === item.id) ?? {}, { ...item, order });
+      if (Object.keys(edited).length > 0) transaction.set(ref(path, item.id), edited, { merge: true });
+    });
     for (const { id } of stored.filter((item) => !keptIds.has(item.id))) transaction.delete(ref(path, id));
   });
 }

@@ -20,7 +20,8 @@ const BY_CODE = {
   unavailable: 'offline',
 } as const;
 
-export type Problem = RefusalReason | (typeof BY_CODE)[keyof typeof BY_CODE] | 'no_location' | 'unknown';
+export type Problem =
+  RefusalReason | (typeof BY_CODE)[keyof typeof BY_CODE] | 'no_location' | 'too_many_places' | 'unknown';
 
 /** A failure that the phone finds by itself. */
 export class LocalProblem extends Error {

@@ -1,3 +1,4 @@
+import { arrayRemove, arrayUnion } from 'firebase/firestore';
 import {
   type ManagerProfile,
   nameKeyOf,
@@ -5,23 +6,23 @@ import {
   type ProfileFields,
   type User,
 } from '@domain/account';
+import { searchKeyOf } from '@domain/managerSearch';
 import type { Source } from '@/store/live';
 import { currentUser } from '@/store/session';
 import { serverAction } from './call';
 import { documentSource, type Filter, listSource, ref, write } from './firestore';
 
-import { arrayRemove, arrayUnion } from 'firebase/firestore';
 export const userSource = (userId: string): Source<User | null> => documentSource('users', userId);
 
 export const profileSource = (userId: string): Source<ManagerProfile | null> =>
   documentSource('managerProfiles', userId);
 
-/** Managers whose name starts with `name`, in one area or in all. */
-export function managersSource(area: string | null, name: string, max: number): Source<ManagerProfile[]> {
-  const prefix = nameKeyOf(name);
+/** The managers that a name or code finds in any area or, with nothing typed, those of one area or of all. */
+export function managersSource(area: string | null, typed: string, max: number): Source<ManagerProfile[]> {
+  const key = searchKeyOf(typed);
   const filters: Filter[] = [['hidden', '==', false]];
-  if (area) filters.push(['areas', 'array-contains', area]);
-  if (prefix) filters.push(['nameKey', '>=', prefix], ['nameKey', '<', `${prefix}\uf8ff`]);
+  if (key) filters.push(['searchKeys', 'array-contains', key]);
+  else if (area) filters.push(['areas', 'array-contains', area]);
   return listSource('managerProfiles', { filters, order: ['nameKey'], max });
 }
 
@@ -38,13 +39,15 @@ export const saveDayOff = (weekday: number, off: boolean): Promise<void> =>
     }),
   );
 
-export function saveProfile(profile: ProfileFields): Promise<void> {
+export function saveProfile({ name, ...edited }: Partial<ProfileFields>): Promise<void> {
   const { id } = currentUser();
-  return write((transaction) =>
-    transaction
-      .update(ref('managerProfiles', id), { ...profile, nameKey: nameKeyOf(profile.name) })
-      .update(ref('users', id), { displayName: profile.name }),
-  );
+  return write((transaction) => {
+    transaction.update(ref('managerProfiles', id), {
+      ...edited,
+      ...(name && { name, nameKey: nameKeyOf(name) }),
+    });
+    if (name) transaction.update(ref('users', id), { displayName: name });
+  });
 }
 
 export const addRole = serverAction('addRole');

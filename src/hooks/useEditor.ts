@@ -13,7 +13,7 @@ export function useLeaveGuard(unsaved: boolean): void {
     const question = {
       title: t('common.unsavedTitle'),
       body: t('common.unsavedBody'),
-      action: t('common.discard'),
+      action: t('common.leave'),
     };
     void confirm({ ...question, destructive: true }).then((yes) => yes && navigation.dispatch(data.action));
   });

@@ -2,7 +2,15 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { type DefaultValues, type FieldValues, useForm, type UseFormReturn } from 'react-hook-form';
 import type { z } from 'zod';
+import { create } from 'zustand';
 import { type Problem, problemOf } from '@/api/problems';
+
+/** Counts the submits that a form's own checks have stopped. */
+export const useStoppedSubmits = create(() => ({ count: 0 }));
+
+// After the errors have been drawn.
+const noteStopped = (): void =>
+  void setTimeout(() => useStoppedSubmits.setState(({ count }) => ({ count: count + 1 })), 100);
 
 export interface Submission {
   submit(): void;
@@ -27,7 +35,7 @@ export function useSubmitForm<Input extends FieldValues, Output extends FieldVal
     if (busy) return;
     setProblem(null);
     form
-      .handleSubmit((values) => save(values, form))()
+      .handleSubmit((values) => save(values, form), noteStopped)()
       .catch((error: unknown) => setProblem(problemOf(error)));
   };
   return { ...form, submit, busy, problem };

@@ -8,6 +8,7 @@ import { UnreadDot } from '@/components/ui/UnreadDot';
 import { useActiveThreads } from '@/features/chat/useThreads';
 import { useQueue } from '@/features/queue';
 import { itemsOf } from '@/features/queue/state';
+import { useMember } from '@/hooks/useMember';
 import { t } from '@/i18n';
 import { radius, space, themedStyles } from '@/theme';
 import type { TabRoutes } from './routes';
@@ -28,18 +29,20 @@ function ChatMark(): ReactElement | null {
 }
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+  const { role } = useMember();
   const styles = useStyles();
   return (
     <View role="tablist" style={[styles.bar, { marginBottom: Math.max(insets.bottom, space.sm) }]}>
       {state.routes.map((route, index) => {
         const name = route.name as keyof TabRoutes;
         const active = index === state.index;
+        const label = t(name === 'Postings' && role === 'manager' ? 'tab.Board' : `tab.${name}`);
         const color = active ? 'primary' : 'muted';
         return (
           <Tap
             key={route.key}
             role="tab"
-            aria-label={t(`tab.${name}`)}
+            aria-label={label}
             aria-selected={active}
             onPress={() => navigation.navigate(name)}
             style={styles.tab}
@@ -51,7 +54,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
               numberOfLines={1}
               maxFontSizeMultiplier={1.15}
             >
-              {t(`tab.${name}`)}
+              {label}
             </Text>
             {name === 'Chats' && <ChatMark />}
             <View style={[styles.dot, active && styles.activeDot]} />

@@ -27,10 +27,12 @@ export type Routes = {
   /** `edit` is a place's id or `all`. Without it the editor starts with one blank row. */
   PlaceEditor: { edit: string } | undefined;
   Place: { accommodationId: string; tab?: 'access' };
+  CopySetup: { accommodationId: string };
   ChatRoom: { threadId: string };
   /** It corrects the cleaning stored under `id`. If there is none, the other fields fill in a new one. */
   OutsideCleaning: { cleaningId?: string; id?: string; date: Day; placeText?: string; fee?: string };
   Settlement: undefined;
+  Payments: undefined;
   NewPosting: undefined;
   Posting: { postingId: string };
   Apply: { postingId: string };

@@ -1,6 +1,9 @@
 import { createDecipheriv } from 'node:crypto';
 import { describe, expect, test, vi } from 'vitest';
 import { earningsOf, totalOf } from '@domain/earnings';
+import { DEFAULT_WINDOW } from '@domain/place';
+import { dayOf } from '@domain/time';
+import { addPlace } from '../../dev/actors';
 import { clientsOf, isAllowed } from '../support/clients';
 import { furnish } from '../support/furnish';
 import { createWorld, dump, refusalOf } from '../support/world';
@@ -160,4 +163,25 @@ test('once both have left, nothing that they shared remains, and their tokens st
   expect(world.media.files.size).toBe(0);
   const input = { role: 'host', displayName: 'Back', area: null, language: 'en' };
   expect(await refusalOf(world.call(world.host, 'addRole', input))).toBe('account_deleted');
+});
+
+test('an account is shown only once its manager chooses, and only to hosts for whom she has finished a cleaning', async () => {
+  const world = await furnish(await createWorld());
+  const shownTo = (hostId) => world.call(hostId, 'showSettlementAccount', { managerId: world.manager });
+  const accommodationId = await addPlace(world, { hostId: world.stranger });
+  await world.call(world.stranger, 'addCleaning', {
+    id: 'claimed',
+    accommodationId,
+    date: dayOf(world.now()),
+    ...DEFAULT_WINDOW,
+    note: '',
+  });
+  await world.call(world.stranger, 'markDone', { cleaningId: 'claimed', managerId: world.manager });
+
+  expect(await shownTo(world.host)).toBeNull();
+  await world.call(world.manager, 'shareSettlementAccount', { shared: true });
+  expect([await shownTo(world.host), await shownTo(world.stranger)]).toEqual([
+    { bankName: 'Woori', holderName: 'Park Jisoo', accountNumber: '1002345678901' },
+    null,
+  ]);
 });

@@ -167,3 +167,17 @@ test('a manager who stops working with a host leaves everything of theirs, until
   await stop(false);
   expect(await refusalOf(world.reassign(cleaning, world.manager))).toBeNull();
 });
+
+test('a host is told of an application once, and closing the posting tells the applicant', async () => {
+  const world = await createWorld();
+  const application = applicationTo(postingBy(world.host), world.backup);
+  await world.db.doc('jobPostings/posting').create(postingBy(world.host));
+  await world.db.doc(`applications/${application.id}`).create(application);
+  await Promise.all([1, 2].map(() => world.functions.onApplicationChanged.run({ params: application })));
+  await world.edit('onPostingChanged', 'jobPostings/posting', { status: 'closed' });
+  expect([world.titlesTo(world.host), world.titlesTo(world.backup)]).toEqual([
+    ['New application'],
+    ['Application not chosen'],
+  ]);
+  expect((await world.read('jobPostings', 'posting')).applicantCount).toBe(1);
+});

@@ -17,6 +17,8 @@ function callsIn({ place, next, host, manager, thread }) {
     markSeen: ['member', { cleaningId: next.id, revision: 1, ago: 0 }],
     readInbox: ['member', {}],
     saveSettlementAccount: ['manager', { bankName: 'Woori', accountNumber: '12345678', holderName: 'Name' }],
+    shareSettlementAccount: ['manager', { shared: true }, 'not_yours'],
+    showSettlementAccount: ['host', { managerId: manager }],
     photoLinks: ['member', { photoIds: ['portfolio'] }],
     uploadPhoto: [
       'member',

@@ -1,6 +1,7 @@
 import { randomInt } from 'node:crypto';
 import { type ManagerProfile, nameKeyOf, type User } from '@domain/account';
 import { present, unique } from '@domain/lists';
+import { searchKeysOf } from '@domain/managerSearch';
 import { Refusal } from '@domain/refusal';
 import type { Handler } from '../callable';
 import { readVersioned, table } from '../data/collections';
@@ -11,11 +12,15 @@ import { deviceFields } from '../notices/devices';
 const CODE_LETTERS = '23456789ABCDEFGHJKMNPQRSTUVWXYZ';
 
 function newProfile({ id, displayName }: User, area: string | null): ManagerProfile {
+  const identity = {
+    name: displayName,
+    code: Array.from({ length: 5 }, () => CODE_LETTERS[randomInt(CODE_LETTERS.length)]).join(''),
+  };
   return {
     id,
-    name: displayName,
+    ...identity,
     nameKey: nameKeyOf(displayName),
-    code: Array.from({ length: 5 }, () => CODE_LETTERS[randomInt(CODE_LETTERS.length)]).join(''),
+    searchKeys: searchKeysOf(identity),
     bio: '',
     areas: present([area]),
     photoId: null,

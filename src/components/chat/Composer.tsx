@@ -44,6 +44,7 @@ export function Composer({ threadId }: { threadId: string }): ReactElement {
         <Input
           bare
           multiline
+          scrollEnabled
           label={t('chat.message')}
           placeholder={t('chat.message')}
           value={typed}

@@ -26,6 +26,10 @@ export function ReassignButton({ cleaning }: Props): ReactElement {
         <ManagerPicker
           title={t('cleaning.reassign')}
           region={cleaning.region}
+          currentId={cleaning.managerId}
+          declinedIds={cleaning.declines
+            .map(({ managerId }) => managerId)
+            .filter((managerId) => hasDeclined(cleaning, managerId))}
           onPick={reassign.run}
           onClose={() => setPicking(false)}
         />

@@ -1,7 +1,10 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useContext, useEffect, useRef } from 'react';
 import type { Control, FieldPath, FieldValues } from 'react-hook-form';
+import { View } from 'react-native';
 import { Column } from '@/components/ui/layout';
+import { RevealContext } from '@/components/ui/reveal';
 import { Text } from '@/components/ui/Text';
+import { useStoppedSubmits } from '@/hooks/useSubmitForm';
 import { fieldErrorText } from '@/i18n/problems';
 import { radius, space, TARGET, themedStyles, type } from '@/theme';
 
@@ -14,10 +17,15 @@ export interface Bound<Values extends FieldValues, Output> {
 
 /** `code` is a schema's error code. */
 export function FieldError({ code }: { code: string | undefined }): ReactElement | null {
+  const view = useRef<View>(null);
+  const reveal = useContext(RevealContext);
+  useEffect(() => useStoppedSubmits.subscribe(() => view.current && reveal(view.current)), [reveal]);
   return code === undefined ? null : (
-    <Text role="alert" variant="small" color="danger">
-      {fieldErrorText(code)}
-    </Text>
+    <View ref={view} collapsable={false}>
+      <Text role="alert" variant="small" color="danger">
+        {fieldErrorText(code)}
+      </Text>
+    </View>
   );
 }
 

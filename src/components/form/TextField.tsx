@@ -1,7 +1,7 @@
 import type { ReactElement, Ref } from 'react';
 import { type FieldValues, useController } from 'react-hook-form';
-import { TextInput, type TextInputProps } from 'react-native';
-import { useColors } from '@/theme';
+import { Platform, TextInput, type TextInputProps } from 'react-native';
+import { TARGET, useColors } from '@/theme';
 import { type Bound, Field, useInputStyles } from './Field';
 
 interface InputProps extends TextInputProps {
@@ -12,6 +12,9 @@ interface InputProps extends TextInputProps {
   ref?: Ref<TextInput>;
 }
 
+// A browser's text area grows only when told to.
+const GROWS = Platform.select<object>({ web: { fieldSizing: 'content' } });
+
 export function Input({ label, bare, error, style, ...rest }: InputProps): ReactElement {
   const styles = useInputStyles();
   return (
@@ -19,7 +22,10 @@ export function Input({ label, bare, error, style, ...rest }: InputProps): React
       <TextInput
         aria-label={label}
         placeholderTextColor={useColors().muted}
+        // iOS keeps a multiline field above the keyboard only if it grows, and leaves scrolling to the page.
+        scrollEnabled={false}
         style={[
+          rest.multiline && GROWS,
           styles.box,
           styles.text,
           rest.multiline && styles.tall,
@@ -52,6 +58,21 @@ export function TextField<Values extends FieldValues, Output>({
     />
   );
 }
+
+/** Props for one entry of a list. It wraps when long, and lines pasted into it go to `onLines`. */
+export const listEntryInput = (
+  onText: (text: string) => void,
+  onLines: (more: string[]) => void,
+): TextInputProps => ({
+  multiline: true,
+  style: { minHeight: TARGET },
+  onChangeText(text) {
+    const lines = text.split(/[\r\n]+/);
+    const [first = '', ...more] = lines.map((line) => line.trim()).filter(Boolean);
+    onText(lines.length > 1 ? first : text);
+    if (lines.length > 1) onLines(more.length > 0 ? more : ['']);
+  },
+});
 
 export const EXACT_TEXT = { autoCapitalize: 'none', autoCorrect: false } as const;
 export const FEE_INPUT = { inputMode: 'numeric', placeholder: '40,000' } as const;

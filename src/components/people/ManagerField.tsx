@@ -26,6 +26,7 @@ export function ManagerField<Values extends FieldValues, Output>({
         <ManagerPicker
           title={label}
           region={region}
+          currentId={value}
           onPick={onChange}
           onClear={value ? () => onChange(null) : undefined}
           onClose={close}

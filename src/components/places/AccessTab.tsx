@@ -1,13 +1,14 @@
 import type { ReactElement } from 'react';
 import { accessForm, type AccessInfo, type Accommodation } from '@domain/place';
+import { editedFields } from '@domain/rebase';
 import { accessSource, saveAccess } from '@/api/places';
 import { Submit } from '@/components/form/Submit';
 import { EXACT_TEXT, TextField } from '@/components/form/TextField';
 import { IconLine } from '@/components/ui/Icon';
 import { Loaded } from '@/components/ui/Loaded';
 import { Body } from '@/components/ui/Screen';
-import { useEditor } from '@/hooks/useEditor';
 import { useLive } from '@/hooks/useLive';
+import { useStoredEditor } from '@/hooks/useStoredEditor';
 import { t } from '@/i18n';
 
 function AccessForm({
@@ -17,7 +18,12 @@ function AccessForm({
   accommodationId: string;
   stored: AccessInfo;
 }): ReactElement {
-  const form = useEditor(accessForm, stored, (access) => saveAccess(accommodationId, access), 'stay');
+  const form = useStoredEditor(
+    accessForm,
+    stored,
+    (access) => saveAccess(accommodationId, editedFields(stored, access)),
+    'stay',
+  );
   return (
     <Body footer={<Submit form={form} />}>
       <TextField control={form.control} name="address" label={t('access.address')} />

@@ -1,93 +1,26 @@
 import { randomUUID } from 'expo-crypto';
 import type { ReactElement } from 'react';
-import { type Control, useFieldArray } from 'react-hook-form';
-import type { z } from 'zod';
+import { useFieldArray } from 'react-hook-form';
 import { groupBy } from '@domain/lists';
 import { type Accommodation, checklistForm, type ChecklistItem } from '@domain/place';
 import { placeListSource, savePlaceList } from '@/api/places';
 import { FieldError } from '@/components/form/Field';
 import { Submit } from '@/components/form/Submit';
-import { TextField } from '@/components/form/TextField';
-import { Button, IconButton } from '@/components/ui/Button';
-import { Card } from '@/components/ui/Card';
 import { Blank } from '@/components/ui/Blank';
-import { Column, Row } from '@/components/ui/layout';
+import { Button } from '@/components/ui/Button';
 import { Loaded } from '@/components/ui/Loaded';
 import { Body } from '@/components/ui/Screen';
-import { useEditor } from '@/hooks/useEditor';
 import { useLive } from '@/hooks/useLive';
+import { useStoredEditor } from '@/hooks/useStoredEditor';
 import { t } from '@/i18n';
+import { type ChecklistValues, newItem, ZoneFields } from './ZoneFields';
 
-type Values = z.output<typeof checklistForm>;
-
-const blankItem = (): Values['zones'][number]['items'][number] => ({ id: randomUUID(), label: '' });
-
-interface LineProps {
-  control: Control<Values>;
-  name: `zones.${number}.name` | `zones.${number}.items.${number}.label`;
-  label: string;
-  index: number;
-  list: { move(from: number, to: number): void; remove(index: number): void };
-  heading?: boolean;
-}
-
-function Line({ index, list, heading, ...field }: LineProps): ReactElement {
-  return (
-    <Row top gap="none">
-      <Column fill>
-        <TextField bare placeholder={field.label} style={heading && { fontWeight: '700' }} {...field} />
-      </Column>
-      <IconButton
-        icon="arrow-up"
-        look="quiet"
-        label={t('common.moveUp', { name: field.label })}
-        disabled={index === 0}
-        onPress={() => list.move(index, index - 1)}
-      />
-      <IconButton
-        icon={heading ? 'trash-outline' : 'close'}
-        look="quiet"
-        label={t('common.remove', { name: field.label })}
-        onPress={() => list.remove(index)}
-      />
-    </Row>
-  );
-}
-
-function Zone({ control, index, list }: Pick<LineProps, 'control' | 'index' | 'list'>): ReactElement {
-  const items = useFieldArray({ control, name: `zones.${index}.items` });
-  const label = t('checklist.zone', { number: index + 1 });
-  // A zone exists only through its items, so it goes with its last one.
-  const itemList = items.fields.length > 1 ? items : { ...items, remove: () => list.remove(index) };
-  return (
-    <Card title={label}>
-      <Line
-        heading
-        control={control}
-        name={`zones.${index}.name`}
-        label={t('checklist.zoneName')}
-        index={index}
-        list={list}
-      />
-      {items.fields.map((item, at) => (
-        <Line
-          key={item.id}
-          control={control}
-          name={`zones.${index}.items.${at}.label`}
-          label={t('checklist.item', { number: at + 1 })}
-          index={at}
-          list={itemList}
-        />
-      ))}
-      <Button
-        look="plain"
-        icon="add"
-        label={t('checklist.addItem')}
-        onPress={() => items.append(blankItem())}
-      />
-    </Card>
-  );
-}
+/** Each phrase is a zone's name, then its items, a line each. */
+const starterZones = (): ChecklistValues['zones'] =>
+  (['bedroom', 'bathroom', 'kitchen', 'leaving'] as const).map((zone) => {
+    const [name = '', ...labels] = t(`checklist.starter.${zone}`).split('\n');
+    return { id: name, name, items: labels.map((label) => newItem(label)) };
+  });
 
 function ChecklistForm({
   accommodationId,
@@ -97,17 +30,18 @@ function ChecklistForm({
   stored: ChecklistItem[];
 }): ReactElement {
   const initial = [...groupBy(stored, (item) => item.zone)].map(([name, items]) => ({
+    id: name,
     name,
     items: items.map(({ id, label }) => ({ id, label })),
   }));
-  const save = (values: Values): Promise<void> =>
+  const save = (values: ChecklistValues): Promise<void> =>
     savePlaceList(
       accommodationId,
       'checklist',
       values.zones.flatMap(({ name, items }) => items.map((item) => ({ ...item, zone: name }))),
       stored,
     );
-  const form = useEditor(checklistForm, { zones: initial }, save, 'stay');
+  const form = useStoredEditor(checklistForm, { zones: initial }, save, 'stay');
   const zones = useFieldArray({ control: form.control, name: 'zones' });
   return (
     <Body
@@ -119,16 +53,24 @@ function ChecklistForm({
       }
     >
       {zones.fields.length === 0 && (
-        <Blank icon="checkbox-outline" title={t('checklist.empty')} body={t('checklist.emptyBody')} />
+        <Blank
+          icon="checkbox-outline"
+          title={t('checklist.empty')}
+          body={t('checklist.emptyBody')}
+          action={{
+            label: t('checklist.useStarter'),
+            onPress: () => zones.append(starterZones(), { shouldFocus: false }),
+          }}
+        />
       )}
       {zones.fields.map((zone, index) => (
-        <Zone key={zone.id} control={form.control} index={index} list={zones} />
+        <ZoneFields key={zone.id} form={form} index={index} list={zones} />
       ))}
       <Button
         look="soft"
         icon="add"
         label={t('checklist.addZone')}
-        onPress={() => zones.append({ name: '', items: [blankItem()] })}
+        onPress={() => zones.append({ id: randomUUID(), name: '', items: [newItem()] })}
       />
     </Body>
   );

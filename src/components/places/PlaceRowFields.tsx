@@ -3,6 +3,7 @@ import { type Control, useWatch } from 'react-hook-form';
 import type { z } from 'zod';
 import { type placesForm, SLOTS } from '@domain/place';
 import { ChoiceField, REGION_CHOICES } from '@/components/form/ChoiceField';
+import { SpanFields } from '@/components/form/SpanFields';
 import { FEE_INPUT, TextField } from '@/components/form/TextField';
 import { ManagerField } from '@/components/people/ManagerField';
 import { Card } from '@/components/ui/Card';
@@ -56,6 +57,12 @@ export function PlaceRowFields({ control, index, invalid, children }: Props): Re
           </Column>
         ))}
       </Row>
+      <SpanFields
+        control={control}
+        mode="time"
+        names={[`${row}.windowStart`, `${row}.windowEnd`]}
+        labels={[t('places.windowStart'), t('places.windowEnd')]}
+      />
     </Card>
   );
 }

@@ -1,13 +1,13 @@
 import { type ReactElement, useState } from 'react';
-import { useController } from 'react-hook-form';
-import { CALLABLE_INPUTS } from '@domain/callables';
+import { useController, useWatch } from 'react-hook-form';
 import { SLOTS } from '@domain/place';
-import type { Application } from '@domain/postings';
+import { type Application, hiringForm, isOpenPosting, type Posting } from '@domain/postings';
 import { placesSource } from '@/api/places';
 import { chooseApplicant } from '@/api/postings';
 import { profileSource } from '@/api/users';
 import { ChoiceField, placeChoices } from '@/components/form/ChoiceField';
 import { Submit } from '@/components/form/Submit';
+import { FEE_INPUT, TextField } from '@/components/form/TextField';
 import { ProfileSummary } from '@/components/people/ProfileSummary';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
@@ -19,26 +19,38 @@ import { Body } from '@/components/ui/Screen';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { useLive } from '@/hooks/useLive';
+import { useToday } from '@/hooks/useNow';
 import { useSubmitForm } from '@/hooks/useSubmitForm';
 import { t } from '@/i18n';
+import { dayText, grouped } from '@/i18n/format';
 import { PostingPill } from './PostingSummary';
 
 function ChoiceForm({
-  application: { postingId, managerId, hostId },
+  posting,
+  managerId,
   onDone,
 }: {
-  application: Application;
+  posting: Posting;
+  managerId: string;
   onDone(): void;
 }): ReactElement {
-  const places = useLive(placesSource(hostId)).data;
+  const places = useLive(placesSource(posting.hostId)).data;
+  const today = useToday();
+  const [keep, setKeep] = useState(false);
   const form = useSubmitForm(
-    CALLABLE_INPUTS.chooseApplicant,
-    { postingId, managerId, accommodationId: '', slot: 'dedicated' },
+    hiringForm,
+    { accommodationId: '', slot: 'dedicated', fee: grouped(posting.fee) },
     async (choice) => {
-      await chooseApplicant(choice);
+      await chooseApplicant({ ...choice, postingId: posting.id, managerId, keep });
       onDone();
     },
   );
+  const [accommodationId, slotChosen] = useWatch({
+    control: form.control,
+    name: ['accommodationId', 'slot'],
+  });
+  const holderId = places?.find(({ id }) => id === accommodationId)?.[`${slotChosen}ManagerId`];
+  const replaces = Boolean(holderId) && holderId !== managerId;
   const { value: chosen, onChange } = useController({ control: form.control, name: 'slot' }).field;
   return (
     <Body footer={<Submit form={form} label={t('postings.confirmChoice')} />}>
@@ -59,6 +71,16 @@ function ChoiceForm({
           />
         ))}
       </Column>
+      <TextField control={form.control} name="fee" label={t('postings.feePerCleaning')} {...FEE_INPUT} />
+      {replaces && posting.startDate > today && (
+        <IconLine
+          icon="calendar-outline"
+          text={t('postings.beginsOn', { day: dayText(posting.startDate) })}
+        />
+      )}
+      {replaces && (
+        <Option several label={t('postings.keep')} selected={keep} onPress={() => setKeep(!keep)} />
+      )}
       <Text variant="small" color="muted">
         {t('postings.choiceHelp')}
       </Text>
@@ -68,11 +90,12 @@ function ChoiceForm({
 
 export function ApplicantCard({
   application,
-  open,
+  posting,
 }: {
   application: Application;
-  open: boolean;
+  posting: Posting;
 }): ReactElement {
+  const open = isOpenPosting(posting, useToday());
   const { data: profile, error } = useLive(profileSource(application.managerId));
   const [choosing, setChoosing] = useState(false);
   if (!profile)
@@ -94,7 +117,7 @@ export function ApplicantCard({
       )}
       {choosing && (
         <Sheet title={profile.name} onClose={() => setChoosing(false)}>
-          <ChoiceForm application={application} onDone={() => setChoosing(false)} />
+          <ChoiceForm posting={posting} managerId={application.managerId} onDone={() => setChoosing(false)} />
         </Sheet>
       )}
     </Card>

@@ -9,7 +9,7 @@ import { useLive } from '@/hooks/useLive';
 import { useMember } from '@/hooks/useMember';
 import { t } from '@/i18n';
 import { regionText } from '@/i18n/format';
-import { PostingPill, PostingSummary } from './PostingSummary';
+import { PostingPill, PostingSummary, useStanding } from './PostingSummary';
 
 /** An open posting as a manager sees it. */
 export function BoardCard({ posting }: { posting: Posting }): ReactElement {
@@ -35,10 +35,11 @@ export function BoardCard({ posting }: { posting: Posting }): ReactElement {
 
 export function ApplicationCard({ application }: { application: Application }): ReactElement {
   const posting = useLive(postingSource(application.postingId)).data;
+  const standing = useStanding(posting);
   return (
     <Card>
       {posting ? <PostingSummary posting={posting} /> : <Text color="muted">{t('common.loading')}</Text>}
-      <PostingPill status={posting?.status === 'closed' ? 'closed' : application.status} />
+      <PostingPill status={standing === 'closed' || standing === 'ended' ? standing : application.status} />
     </Card>
   );
 }

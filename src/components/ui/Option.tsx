@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Icon } from './Icon';
+import { Icon, type IconName } from './Icon';
 import { Column, Row } from './layout';
 import { Tap } from './Tap';
 import { Text } from './Text';
@@ -8,19 +8,20 @@ interface Props {
   label: string;
   detail?: string;
   selected: boolean;
+  /** Whether others can be chosen with it. */
+  several?: boolean;
   onPress(): void;
 }
 
 /** One of several choices. */
-export function Option({ label, detail, selected, onPress }: Props): ReactElement {
+export function Option({ label, detail, selected, several, onPress }: Props): ReactElement {
+  const [on, off]: [IconName, IconName] = several
+    ? ['checkbox', 'square-outline']
+    : ['radio-button-on', 'radio-button-off'];
   return (
-    <Tap role="radio" aria-checked={selected} onPress={onPress}>
+    <Tap role={several ? 'checkbox' : 'radio'} aria-checked={selected} onPress={onPress}>
       <Row gap="md">
-        <Icon
-          name={selected ? 'radio-button-on' : 'radio-button-off'}
-          size={22}
-          color={selected ? 'primary' : 'outline'}
-        />
+        <Icon name={selected ? on : off} size={22} color={selected ? 'primary' : 'outline'} />
         <Column gap="none" fill>
           <Text variant={selected ? 'strong' : 'body'}>{label}</Text>
           {detail ? (

@@ -1,6 +1,6 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useNavigation } from '@react-navigation/native';
-import { type ReactElement, type ReactNode, useContext } from 'react';
+import { type ReactElement, type ReactNode, useContext, useRef } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { t } from '@/i18n';
@@ -8,6 +8,7 @@ import { space, themedStyles } from '@/theme';
 import { IconButton } from './Button';
 import { ConnectionBanner } from './ConnectionBanner';
 import { Column, Row } from './layout';
+import { RevealContext, useReveal } from './reveal';
 import { Text } from './Text';
 
 interface Props {
@@ -53,10 +54,15 @@ export function Footer({ children }: { children: ReactNode }): ReactElement {
 
 export function Body({ children, footer }: { children: ReactNode; footer?: ReactNode }): ReactElement {
   const styles = useStyles();
+  const scroller = useRef<ScrollView>(null);
+  const content = useRef<View>(null);
+  const reveal = useReveal(scroller, content);
   return (
     <>
-      <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
-        {children}
+      <ScrollView ref={scroller} tabIndex={0} keyboardShouldPersistTaps="handled">
+        <View ref={content} collapsable={false} style={styles.body}>
+          <RevealContext value={reveal}>{children}</RevealContext>
+        </View>
       </ScrollView>
       {footer ? <Footer>{footer}</Footer> : null}
     </>

@@ -12,11 +12,14 @@ interface Props {
   onClose(): void;
   /** Fills the screen, as a list inside needs. */
   tall?: boolean;
+  /** Takes it down while it is still rendered. iOS then calls `onClosed`. */
+  closing?: boolean;
+  onClosed?(): void;
   children: ReactNode;
 }
 
 /** A panel from the bottom edge. It is open for as long as it is rendered. */
-export function Sheet({ title, onClose, tall, children }: Props): ReactElement {
+export function Sheet({ title, onClose, tall, closing, onClosed, children }: Props): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
@@ -27,6 +30,8 @@ export function Sheet({ title, onClose, tall, children }: Props): ReactElement {
       animationType="fade"
       aria-label={title}
       onRequestClose={onClose}
+      visible={!closing}
+      onDismiss={onClosed}
     >
       <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { paddingTop: insets.top + space.xl }]}>
         <View style={[styles.panel, tall && styles.tall, { paddingBottom: insets.bottom }]}>

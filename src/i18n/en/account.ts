@@ -24,7 +24,7 @@ export const account = {
   profile: {
     title: 'Profile',
     name: 'Your name',
-    codeHelp: 'Your code is #{{code}}. It tells you apart from managers with the same name.',
+    codeHelp: 'Your code is #{{code}}. Hosts can find you by it.',
     bio: 'About you',
     photo: 'Profile photo',
     changePhoto: 'Change photo',
@@ -35,6 +35,9 @@ export const account = {
     suggested: 'You seem to be here. Add it to your areas?',
     portfolio: 'Portfolio',
     portfolioPhoto: 'Portfolio photo',
+    copyCode: 'Copy code',
+    share: 'Share',
+    shareText: 'Find me on Danjang: {{name}}',
   },
   settings: {
     switchTo: {

@@ -40,6 +40,7 @@ export const common = {
     goneBody: 'It was removed, or you no longer have access to it.',
     crashTitle: 'This screen ran into a problem',
     crashBody: 'Everything you saved is safe.',
+    leave: 'Discard',
   },
   tab: {
     Home: 'Home',
@@ -48,6 +49,7 @@ export const common = {
     Chats: 'Chat',
     Postings: 'Jobs',
     Settings: 'Settings',
+    Board: 'Jobs',
   },
   offline: {
     banner: 'You are offline. What you see may be out of date.',
@@ -80,6 +82,9 @@ export const common = {
     feed_url: 'Paste one link that starts with https:// or webcal://.',
     account_number: 'An account number has 8 to 20 digits.',
     done_or_not: 'Choose Done or Not done.',
+    empty_zone: 'Add an item, or remove this zone.',
+    same_zone: 'Another zone has this name.',
+    date_passed: 'That date has passed.',
   },
   problem: {
     offline: 'There is no connection. Try again when you are online.',
@@ -127,5 +132,6 @@ export const common = {
     daily_limit: 'The daily limit for that has been reached. Try again tomorrow.',
     left_thread: 'You are no longer in this chat.',
     already_offered: 'You have already sent work for this cleaning.',
+    too_many_places: 'An account can have 500 places. Archive some first.',
   },
 };

@@ -25,6 +25,22 @@ export const places = {
     archiveBody:
       'Sync stops, and its cleanings from today on are cancelled. Reports stay, and you can restore it.',
     restore: 'Tap to restore it.',
+    windowStart: 'Usual cleaning from',
+    windowEnd: 'Usual cleaning until',
+    doubtTitle: 'Is this what you meant?',
+    doubt: {
+      lowFee: 'The fee of {{name}} is only {{fee}}.',
+      sameName: 'Two places are called {{name}}.',
+      bothSlots: '{{name}} has one person in both slots, and so no backup.',
+    },
+    saveAnyway: 'Save anyway',
+    takeBackTitle: 'Take back their cleanings?',
+    takeBackBody_one:
+      '{{count}} coming cleaning has been accepted by {{names}}. A manager who keeps one can read the door code until it is done.',
+    takeBackBody_other:
+      '{{count}} coming cleanings have been accepted by {{names}}. A manager who keeps them can read the door code until they are done.',
+    takeBack: 'Take them back',
+    leaveThem: 'Leave them',
   },
   placeTab: {
     link: 'Booking Link',
@@ -38,12 +54,19 @@ export const places = {
     backup: 'Backup manager',
   },
   managers: {
-    search: 'Search by name',
+    search: 'Search by name or code',
     allAreas: 'All areas',
     searchEverywhere: 'Search all areas',
     none: 'No managers found',
-    noneBody: 'Type the start of their name. A manager shows here once they have signed up.',
+    noneBody:
+      'Try their given name, or ask for the code in their profile. A manager shows here once they have signed up.',
     leaveEmpty: 'Leave empty',
+    mark: {
+      current: 'Current manager',
+      declined: 'Declined this cleaning',
+      stopped: 'Has stopped working with you',
+      own: 'One of your managers',
+    },
   },
   feed: {
     url: 'Calendar feed URL',
@@ -95,12 +118,21 @@ export const places = {
   },
   checklist: {
     empty: 'No checklist yet',
-    emptyBody: 'Add a zone, such as the bathroom, and what to do there.',
+    emptyBody: 'Start from ours, or add a zone and paste your list into an item, a line each.',
     zone: 'Zone {{number}}',
     zoneName: 'Zone name',
     item: 'Item {{number}}',
     addZone: 'Add zone',
     addItem: 'Add item',
+    useStarter: 'Use the starter checklist',
+    starter: {
+      bedroom: 'Bedroom\nChange the bedding\nVacuum and mop the floor\nLook for things left behind',
+      bathroom:
+        'Bathroom\nClean the toilet, basin and shower\nClear hair from the drain\nPut out towels and toilet paper',
+      kitchen: 'Kitchen\nWash the dishes and the sink\nEmpty the fridge\nTake out food waste and recycling',
+      leaving:
+        'Before leaving\nAir the rooms and close the windows\nTurn off the lights, heating and air conditioning\nLock the door',
+    },
   },
   supplies: {
     empty: 'No supplies listed',
@@ -126,9 +158,35 @@ export const places = {
     doorCode: 'Door code',
     instructions: 'Instructions',
     whoSees:
-      'Managers see this once they accept a cleaning here. One with no cleaning ahead never sees a later change.',
+      'Managers see this once they accept a cleaning here. One with no cleaning ahead sees no later change, and one whom you replace loses it.',
     endedTitle: 'Your access has ended',
     endedBody: 'You will see it again when you accept a cleaning here.',
     wayIn: 'Getting in',
+  },
+  copy: {
+    title: 'Copy to other places',
+    what: 'What to copy',
+    where: 'Where to',
+    all: 'All other places',
+    action: 'Copy',
+    copied: 'Copied',
+    nothing: 'This place has none of that saved yet.',
+    replaceTitle: 'Replace what is there?',
+    replaceBody: 'These places have their own, which will be lost: {{names}}.',
+    replace: 'Replace',
+    noOthers: 'No other places',
+    noOthersBody: "Add another place, then copy this one's set-up to it.",
+  },
+  terms: {
+    fee: {
+      text: '{{name}} is paid {{value}}',
+      body: 'This was settled when you chose them. Cleanings already requested keep their fee.',
+      end: "Use the place's fee",
+    },
+    handover: {
+      text: '{{name}} cleans until {{value}}',
+      body: 'The new manager begins after that. Handing over now passes those dates on too.',
+      end: 'Hand over now',
+    },
   },
 };

@@ -107,6 +107,7 @@ export const work = {
     remove: 'Remove',
     removeTitle: 'Remove this outside cleaning?',
     removeBody: 'Its fee no longer counts in your total.',
+    outsideAll: 'Outside cleanings',
   },
   settlement: {
     title: 'Settlement account',
@@ -114,7 +115,9 @@ export const work = {
     number: 'Account number',
     holder: 'Account holder',
     replace: 'Saving replaces this account.',
-    privacy: 'The number is stored encrypted. Only its last four digits are shown, and only to you.',
+    privacy: 'The number is stored encrypted. No host sees it unless you choose to show it.',
+    share: 'Show it to my hosts',
+    shareDetail: 'Those for whom you have finished a cleaning',
   },
   postings: {
     postings: 'Job postings',
@@ -155,7 +158,12 @@ export const work = {
       pending: 'Applied',
       chosen: 'Chosen',
       rejected: 'Not chosen',
+      ended: 'Ended',
     },
+    applicantCount_one: '{{count}} applicant',
+    applicantCount_other: '{{count}} applicants',
+    beginsOn: 'They begin on {{day}}. Earlier cleanings stay with the present manager.',
+    keep: 'Let the present manager keep all that they have accepted',
   },
   offered: {
     title: 'Work sent after a change',
@@ -172,5 +180,12 @@ export const work = {
       taken: 'Taken as the report',
       left: 'Not taken',
     },
+  },
+  payments: {
+    title: 'Monthly totals',
+    empty: 'Nothing to pay this month',
+    emptyBody: 'Finished cleanings are added up here, for each manager.',
+    noAccount: 'They have not shown you an account.',
+    copy: 'Copy account',
   },
 };

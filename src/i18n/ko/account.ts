@@ -17,7 +17,7 @@ export const account: typeof english = {
     resetSent: '{{email}} 계정이 있다면 재설정 링크를 보냈어요.',
   },
   role: {
-    question: '단장을 어떻게 사용하시나요?',
+    question: '어떤 역할로 시작할까요?',
     host: '호스트',
     hostDetail: '숙소를 운영하고 청소를 맡겨요.',
     manager: '매니저',
@@ -26,7 +26,7 @@ export const account: typeof english = {
   profile: {
     title: '프로필',
     name: '이름',
-    codeHelp: '내 코드는 #{{code}}예요. 이름이 같은 매니저와 구별해 줘요.',
+    codeHelp: '내 코드: #{{code}} · 호스트가 이 코드로 나를 찾을 수 있어요.',
     bio: '소개',
     photo: '프로필 사진',
     changePhoto: '사진 변경',
@@ -37,6 +37,9 @@ export const account: typeof english = {
     suggested: '지금 이 지역에 계신 것 같아요. 활동 지역에 추가할까요?',
     portfolio: '포트폴리오',
     portfolioPhoto: '포트폴리오 사진',
+    copyCode: '코드 복사',
+    share: '공유',
+    shareText: '단장에서 저를 찾아 주세요: {{name}}',
   },
   settings: {
     switchTo: {
@@ -64,7 +67,7 @@ export const account: typeof english = {
     mutedHelp:
       '요청, 변경, 취소, 긴급 알림은 끌 수 없어요. 22:00~07:00에는 소리가 나지 않아요. 09:00 전에 시작하는 청소는 예외예요.',
     signOut: '로그아웃',
-    signOutAnyway: '버리고 로그아웃',
+    signOutAnyway: '삭제하고 로그아웃',
     unsentTitle: '아직 보내지 못한 내용이 있어요',
     unsentBody_one: '{{count}}개 항목이 이 휴대폰에만 있어요. 로그아웃하면 사라져요.',
     unsentBody_other: '{{count}}개 항목이 이 휴대폰에만 있어요. 로그아웃하면 사라져요.',

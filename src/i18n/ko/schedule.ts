@@ -30,7 +30,7 @@ export const schedule: typeof english = {
     noPast: '지난 청소가 없어요',
     noPastBody: '날짜가 지난 청소는 여기에 모여요.',
     noWork: '예정된 청소가 없어요',
-    noWorkBody: '호스트가 보낸 요청이 여기에 표시돼요.',
+    noWorkBody: '호스트가 청소를 요청하면 여기에 표시돼요.',
     findJobs: '일자리 찾기',
     freeDay: '{{day}}에는 청소가 없어요',
     urgent_one: '확인할 청소 {{shown}}건 더 보기',

@@ -13,7 +13,7 @@ export const work: typeof english = {
     cameraOffBody: '대신 앨범에서 사진을 고를 수 있어요.',
   },
   run: {
-    open: '청소하러 가기',
+    open: '청소 시작하기',
     continue: '청소 이어서 하기',
     opensOn: '{{day}}에 시작할 수 있어요',
     stepCount: '{{total}}단계 중 {{step}}단계',
@@ -109,6 +109,7 @@ export const work: typeof english = {
     remove: '삭제',
     removeTitle: '이 외부 청소를 삭제할까요?',
     removeBody: '합계에서 이 청소비가 빠져요.',
+    outsideAll: '외부 청소',
   },
   settlement: {
     title: '정산 계좌',
@@ -116,7 +117,9 @@ export const work: typeof english = {
     number: '계좌번호',
     holder: '예금주',
     replace: '저장하면 이 계좌를 대체해요.',
-    privacy: '계좌번호는 암호화해 저장하고, 끝 네 자리만 본인에게 보여요.',
+    privacy: '계좌번호는 암호화해 저장하고, 공개하기 전에는 호스트가 볼 수 없어요.',
+    share: '호스트에게 계좌 공개',
+    shareDetail: '청소를 완료한 숙소의 호스트만 볼 수 있어요',
   },
   postings: {
     postings: '구인 공고',
@@ -153,10 +156,15 @@ export const work: typeof english = {
       open: '모집 중',
       filled: '채용 완료',
       closed: '마감',
-      pending: '지원함',
-      chosen: '선정됨',
+      pending: '지원 완료',
+      chosen: '선정',
       rejected: '미선정',
+      ended: '기간 종료',
     },
+    applicantCount_one: '지원자 {{count}}명',
+    applicantCount_other: '지원자 {{count}}명',
+    beginsOn: '{{day}}부터 맡아요. 그 전의 청소는 지금 매니저가 계속해요.',
+    keep: '지금 매니저가 수락한 청소는 모두 그대로 두기',
   },
   offered: {
     title: '변경 전에 한 청소',
@@ -172,5 +180,12 @@ export const work: typeof english = {
       taken: '보고서로 인정',
       left: '반영 안 함',
     },
+  },
+  payments: {
+    title: '월별 정산',
+    empty: '이달에 지급할 청소비가 없어요',
+    emptyBody: '완료된 청소를 매니저별로 합산해 보여 드려요.',
+    noAccount: '매니저가 계좌를 공개하지 않았어요.',
+    copy: '계좌 복사',
   },
 };

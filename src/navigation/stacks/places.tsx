@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { CopySetupScreen } from '@/screens/places/CopySetupScreen';
 import { PlaceEditorScreen } from '@/screens/places/PlaceEditorScreen';
 import { PlaceScreen } from '@/screens/places/PlaceScreen';
 import { Stack } from './Stack';
@@ -11,5 +12,6 @@ export const placesScreens: ReactElement = (
       component={PlaceScreen}
       getId={({ params }) => `${params.accommodationId} ${params.tab}`}
     />
+    <Stack.Screen name="CopySetup" component={CopySetupScreen} />
   </Stack.Group>
 );

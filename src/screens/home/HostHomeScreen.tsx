@@ -65,6 +65,12 @@ export function HostHomeScreen(): ReactElement {
           <Segments values={VIEWS} value={view} onChange={setView} labelOf={(each) => t(`home.${each}`)} />
         </Column>
         <IconButton
+          look="soft"
+          icon="wallet-outline"
+          label={t('payments.title')}
+          onPress={() => navigation.navigate('Payments')}
+        />
+        <IconButton
           look="solid"
           icon="add"
           label={t('cleaning.add')}

@@ -8,6 +8,7 @@ import { AccessTab } from '@/components/places/AccessTab';
 import { ChecklistTab } from '@/components/places/ChecklistTab';
 import { ManualTab } from '@/components/places/ManualTab';
 import { SuppliesTab } from '@/components/places/SuppliesTab';
+import { TermsBanners } from '@/components/places/TermsBanners';
 import { Banner } from '@/components/ui/Banner';
 import { IconButton } from '@/components/ui/Button';
 import { Loaded } from '@/components/ui/Loaded';
@@ -81,6 +82,11 @@ export function PlaceScreen({ route, navigation }: ScreenProps<'Place'>): ReactE
         label={t('common.edit')}
         onPress={() => navigation.push('PlaceEditor', { edit: accommodationId })}
       />
+      <IconButton
+        icon="copy-outline"
+        label={t('copy.title')}
+        onPress={() => navigation.navigate('CopySetup', { accommodationId })}
+      />
       {!place.archived && (
         <IconButton
           icon="archive-outline"
@@ -108,6 +114,7 @@ export function PlaceScreen({ route, navigation }: ScreenProps<'Place'>): ReactE
           />
         </Inset>
       )}
+      <TermsBanners accommodationId={accommodationId} />
       <Loaded live={live}>
         {(found) => <PlaceTabs place={found} first={tab === 'access' ? tab : 'link'} />}
       </Loaded>

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { applicationForm, type Posting } from '@domain/postings';
+import { applicationForm, isOpenPosting, type Posting } from '@domain/postings';
 import { applyTo, postingSource } from '@/api/postings';
 import { Submit } from '@/components/form/Submit';
 import { TextField } from '@/components/form/TextField';
@@ -11,10 +11,12 @@ import { Loaded } from '@/components/ui/Loaded';
 import { Body, Screen } from '@/components/ui/Screen';
 import { useEditor } from '@/hooks/useEditor';
 import { useLive } from '@/hooks/useLive';
+import { useToday } from '@/hooks/useNow';
 import { t } from '@/i18n';
 import type { ScreenProps } from '@/navigation/routes';
 
 function ApplyForm({ posting }: { posting: Posting }): ReactElement {
+  const today = useToday();
   const form = useEditor(
     applicationForm,
     { message: '' },
@@ -24,7 +26,7 @@ function ApplyForm({ posting }: { posting: Posting }): ReactElement {
   return (
     <Body
       footer={
-        posting.status === 'open' ? (
+        isOpenPosting(posting, today) ? (
           <Submit form={form} label={t('postings.sendApplication')} />
         ) : (
           <Banner text={t('problem.posting_closed')} />

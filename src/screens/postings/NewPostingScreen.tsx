@@ -1,5 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 import { type ReactElement, useState } from 'react';
+import { because } from '@domain/fields';
 import { postingForm } from '@domain/postings';
 import { addDays, dayOf } from '@domain/time';
 import { createPosting } from '@/api/postings';
@@ -10,6 +11,7 @@ import { FEE_INPUT, TextField } from '@/components/form/TextField';
 import { Body, Screen } from '@/components/ui/Screen';
 import { services } from '@/config/services';
 import { useEditor } from '@/hooks/useEditor';
+import { useToday } from '@/hooks/useNow';
 import { t } from '@/i18n';
 
 export function NewPostingScreen(): ReactElement {
@@ -24,7 +26,12 @@ export function NewPostingScreen(): ReactElement {
     fee: '',
     description: '',
   };
-  const form = useEditor(postingForm, initial, (fields) => createPosting(fields, createdAt), 'close');
+  const today = useToday();
+  const notPassed = postingForm.refine(({ endDate }) => endDate >= today, {
+    path: ['endDate'],
+    ...because('date_passed'),
+  });
+  const form = useEditor(notPassed, initial, (fields) => createPosting(fields, createdAt), 'close');
   const { control } = form;
   return (
     <Screen title={t('postings.newPosting')}>

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
+import { isOpenPosting } from '@domain/postings';
 import { applicationsSource, closePosting, postingSource } from '@/api/postings';
 import { ApplicantCard } from '@/components/postings/ApplicantCard';
-import { PostingPill, PostingSummary } from '@/components/postings/PostingSummary';
+import { PostingState, PostingSummary } from '@/components/postings/PostingSummary';
 import { Blank } from '@/components/ui/Blank';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -12,6 +13,7 @@ import { Inset, Screen } from '@/components/ui/Screen';
 import { useAction } from '@/hooks/useAction';
 import { useLive } from '@/hooks/useLive';
 import { useMember } from '@/hooks/useMember';
+import { useToday } from '@/hooks/useNow';
 import { t } from '@/i18n';
 import type { ScreenProps } from '@/navigation/routes';
 import { confirm } from '@/store/prompts';
@@ -19,6 +21,7 @@ import { confirm } from '@/store/prompts';
 export function PostingScreen({ route }: ScreenProps<'Posting'>): ReactElement {
   const { postingId } = route.params;
   const applications = useLive(applicationsSource(postingId, 'hostId', useMember().user.id));
+  const today = useToday();
   const close = useAction(async () => {
     const question = {
       title: t('postings.closeTitle'),
@@ -31,12 +34,12 @@ export function PostingScreen({ route }: ScreenProps<'Posting'>): ReactElement {
     <Screen title={t('postings.posting')}>
       <Loaded live={useLive(postingSource(postingId))}>
         {(posting) => {
-          const open = posting.status === 'open';
+          const open = isOpenPosting(posting, today);
           const header = (
             <Inset>
               <Card>
                 <PostingSummary posting={posting} />
-                <PostingPill status={posting.status} />
+                <PostingState posting={posting} />
                 {open && (
                   <Button look="danger" label={t('postings.close')} busy={close.busy} onPress={close.run} />
                 )}
@@ -56,7 +59,7 @@ export function PostingScreen({ route }: ScreenProps<'Posting'>): ReactElement {
                 />
               }
             >
-              {(application) => <ApplicantCard application={application} open={open} />}
+              {(application) => <ApplicantCard application={application} posting={posting} />}
             </List>
           );
         }}

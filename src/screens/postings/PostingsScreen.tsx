@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { ownPostingsSource } from '@/api/postings';
-import { PostingPill, PostingSummary } from '@/components/postings/PostingSummary';
+import { PostingState, PostingSummary } from '@/components/postings/PostingSummary';
+import { Blank } from '@/components/ui/Blank';
 import { IconButton } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { Blank } from '@/components/ui/Blank';
 import { List } from '@/components/ui/List';
 import { Screen } from '@/components/ui/Screen';
 import { usePaged } from '@/hooks/useLive';
@@ -35,7 +35,7 @@ export function PostingsScreen(): ReactElement {
         {(posting) => (
           <Card onPress={() => navigation.navigate('Posting', { postingId: posting.id })}>
             <PostingSummary posting={posting} />
-            <PostingPill status={posting.status} />
+            <PostingState posting={posting} />
           </Card>
         )}
       </List>

@@ -1,30 +1,34 @@
 import type { ReactElement } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { type ManagerProfile, MAX_PORTFOLIO_PHOTOS, nameForm, profileForm } from '@domain/account';
+import { editedFields } from '@domain/rebase';
 import { profileSource, saveName, saveProfile } from '@/api/users';
 import { Submit } from '@/components/form/Submit';
 import { TextField } from '@/components/form/TextField';
 import { AreasField } from '@/components/people/AreasField';
 import { Avatar } from '@/components/people/Avatar';
+import { CodeCard } from '@/components/people/CodeCard';
 import { Portfolio } from '@/components/people/ProfileSummary';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Loaded } from '@/components/ui/Loaded';
 import { Body, Screen } from '@/components/ui/Screen';
-import { Text } from '@/components/ui/Text';
 import { pickForProfile } from '@/features/photos/pick';
 import { useAction } from '@/hooks/useAction';
-import { useEditor } from '@/hooks/useEditor';
 import { useLive } from '@/hooks/useLive';
 import { useMember } from '@/hooks/useMember';
+import { useStoredEditor } from '@/hooks/useStoredEditor';
 import { t } from '@/i18n';
 
-function ManagerForm({
-  profile: { name, bio, areas, photoId, portfolioIds, code },
-}: {
-  profile: ManagerProfile;
-}): ReactElement {
-  const form = useEditor(profileForm, { name, bio, areas, photoId, portfolioIds }, saveProfile, 'close');
+function ManagerForm({ profile }: { profile: ManagerProfile }): ReactElement {
+  const { name, bio, areas, photoId, portfolioIds } = profile;
+  const stored = { name, bio, areas, photoId, portfolioIds };
+  const form = useStoredEditor(
+    profileForm,
+    stored,
+    (values) => saveProfile(editedFields(stored, values)),
+    'close',
+  );
   const { control } = form;
   const photo = useController({ control, name: 'photoId' }).field;
   const portfolio = useController({ control, name: 'portfolioIds' }).field;
@@ -48,9 +52,7 @@ function ManagerForm({
         onPress={changePhoto.run}
       />
       <TextField control={control} name="name" label={t('profile.name')} />
-      <Text variant="small" color="muted">
-        {t('profile.codeHelp', { code })}
-      </Text>
+      <CodeCard profile={profile} />
       <TextField control={control} name="bio" label={t('profile.bio')} multiline />
       <AreasField
         areas={chosenAreas.field.value}
@@ -76,7 +78,7 @@ function ManagerForm({
 }
 
 function HostForm({ name }: { name: string }): ReactElement {
-  const form = useEditor(nameForm, { name }, (values) => saveName(values.name), 'close');
+  const form = useStoredEditor(nameForm, { name }, (values) => saveName(values.name), 'close');
   return (
     <Body footer={<Submit form={form} />}>
       <TextField control={form.control} name="name" label={t('profile.name')} />
