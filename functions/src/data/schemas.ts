@@ -36,6 +36,10 @@ const ALL = {
   /** The calendar servers that have asked to be left alone. */
   platformPauses: z.object({ server: z.string(), until: instant }),
   quotas: z.object({ userId: reference, count: z.int(), until: instant }),
+  /** When each job last finished. */
+  heartbeats: z.object({ at: instant }),
+  /** How far an unfinished migration has got. */
+  migrations: z.object({ step: z.int(), lastId: z.string().nullable() }),
   reminderTicks: z.object({ scannedAt: instant }),
   settlementSecrets: z.object({ accountNumber: z.string() }),
 };
