@@ -26,6 +26,7 @@ export const runDueJobs = (functions: Functions, from: Instant): Promise<void> =
 
     if (passed(30 * MINUTE)) await runJob(functions, 'syncFeeds');
     await runJob(functions, 'assign');
+    if (struck('03')) await runJob(functions, 'tidy');
     if (struck('04')) await runJob(functions, 'purgeAccounts');
     await runJob(functions, struck('08') || struck('18') ? 'sendReminders' : 'sweepOutbox');
   });

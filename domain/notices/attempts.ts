@@ -52,7 +52,7 @@ export function afterSend(
   const backoff = results.includes('failed') ? BACKOFF[delivery.failures] : undefined;
 
   if (results.includes('outage') || (results.includes('unanswered') && next.unanswered < MAX_UNANSWERED))
-    return withState(next, { state: 'waiting', dueAt: now }, now);
+    return withState(next, { state: 'waiting' }, now);
   if (backoff) return withState(next, { state: 'retrying', dueAt: now + backoff }, now);
   if (next.state === 'sent' && !next.encore && encoreAt !== null)
     return { ...next, encore: true, reached: [], failures: 0, unanswered: 0, dueAt: encoreAt };

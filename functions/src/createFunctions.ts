@@ -1,5 +1,5 @@
 import { onDocumentCreated, onDocumentUpdated, onDocumentWritten } from 'firebase-functions/firestore';
-import { type CallableFunction, onCall } from 'firebase-functions/https';
+import { type CallableFunction, type HttpsFunction, onCall, onRequest } from 'firebase-functions/https';
 import * as logger from 'firebase-functions/logger';
 import { onSchedule, type ScheduleFunction, type ScheduleOptions } from 'firebase-functions/scheduler';
 import { FUNCTIONS_REGION } from '@domain/callables';
@@ -9,6 +9,7 @@ import { purgeAccounts } from './accounts/purge';
 import { act } from './act';
 import { followMessage } from './chat/followMessage';
 import { changeOf } from './data/change';
+import { table } from './data/collections';
 import { isMigrated } from './data/format';
 import { passOver } from './data/unreadable';
 import { syncFeeds } from './feeds/syncFeeds';
@@ -17,13 +18,28 @@ import { sweep } from './notices/sweep';
 import { followPosting } from './postings/applications';
 import { assignDue, followPlace } from './schedule/triggers';
 import type { Services, Work } from './services';
+import { failingChecks } from './upkeep/health';
+import { tidy } from './upkeep/tidy';
 
 const COMMON = { region: FUNCTIONS_REGION, memory: '512MiB', maxInstances: 10 } as const;
 
 type Callable = CallableFunction<unknown, Promise<unknown>>;
-export type JobName = 'syncFeeds' | 'assign' | 'sendReminders' | 'sweepOutbox' | 'purgeAccounts';
-export type Functions = Record<'act' | 'syncNow', Callable> &
-  Record<JobName, ScheduleFunction> &
+
+// A job that runs every minute needs no retry: its next run is one.
+const JOBS = {
+  syncFeeds: [syncFeeds, { schedule: '*/30 * * * *', retryCount: 1, memory: '1GiB' }],
+  assign: [assignDue, { schedule: '* * * * *', retryCount: 0 }],
+  sendReminders: [sweep, { schedule: '0 8,18 * * *', retryCount: 3 }],
+  sweepOutbox: [sweep, { schedule: '* * * * *', retryCount: 0 }],
+  purgeAccounts: [purgeAccounts, { schedule: '0 4 * * *', retryCount: 3 }],
+  tidy: [tidy, { schedule: '0 3 * * *', retryCount: 1 }],
+} satisfies Record<string, [(work: Work) => Promise<void>, ScheduleOptions]>;
+export type JobName = keyof typeof JOBS;
+
+export type Functions = Record<'act' | 'syncNow', Callable> & { health: HttpsFunction } & Record<
+    JobName,
+    ScheduleFunction
+  > &
   Record<`on${string}`, object>;
 
 /** `services` is first called on an invocation, when settings and secrets can be read. */
@@ -38,8 +54,15 @@ export function createFunctions(services: () => Services): Functions {
     else logger.warn('The stored data is in another format. Run npm run migrate.');
   }
 
-  const job = (run: (given: Work) => Promise<void>, options: ScheduleOptions): ScheduleFunction =>
-    onSchedule({ ...COMMON, timeZone: 'Asia/Seoul', timeoutSeconds: 540, ...options }, () => work(run));
+  const jobs = Object.entries(JOBS).map(([name, [run, options]]) => [
+    name,
+    onSchedule({ ...COMMON, timeZone: 'Asia/Seoul', timeoutSeconds: 540, ...options }, () =>
+      work(async (given) => {
+        await run(given);
+        await table(given.db, 'heartbeats').doc(name).set({ at: given.clock.now() });
+      }),
+    ),
+  ]);
 
   const trigger = { ...COMMON, retry: true };
 
@@ -47,12 +70,11 @@ export function createFunctions(services: () => Services): Functions {
     act: onCall(COMMON, ({ auth, data }) => act(services(), auth?.uid, data)),
     syncNow: onCall(COMMON, ({ auth, data }) => act(services(), auth?.uid, { name: 'syncNow', input: data })),
 
-    // A job that runs every few minutes needs no retry: its next run is one.
-    syncFeeds: job(syncFeeds, { schedule: '*/30 * * * *', retryCount: 1, memory: '1GiB' }),
-    assign: job(assignDue, { schedule: '* * * * *', retryCount: 0 }),
-    sendReminders: job(sweep, { schedule: '0 8,18 * * *', retryCount: 3 }),
-    sweepOutbox: job(sweep, { schedule: '* * * * *', retryCount: 0 }),
-    purgeAccounts: job(purgeAccounts, { schedule: '0 4 * * *', retryCount: 3 }),
+    health: onRequest({ ...COMMON, maxInstances: 1 }, async (_request, response) => {
+      const failing = await failingChecks(services());
+      response.status(failing.length > 0 ? 503 : 200).json({ failing });
+    }),
+    ...(Object.fromEntries(jobs) as Record<JobName, ScheduleFunction>),
 
     onPlaceChanged: onDocumentWritten({ ...trigger, document: 'accommodations/{id}' }, ({ data }) =>
       work(followPlace, changeOf('accommodations', data)),

@@ -1,8 +1,10 @@
 import { serverTimestamp } from 'firebase/firestore';
 import { expect, test } from 'vitest';
-import { applicationTo, furnish, postingBy } from '../support/furnish';
-import { createWorld } from '../support/world';
+import { SCHEMAS } from '@server/data/schemas';
 import { clientsOf, isAllowed } from '../support/clients';
+import { applicationTo, furnish, postingBy } from '../support/furnish';
+import { seoul } from '../support/schedule';
+import { createWorld } from '../support/world';
 
 const PEOPLE = ['host', 'manager', 'backup', 'stranger', 'signedOut'];
 
@@ -12,12 +14,23 @@ async function setUp() {
   const firstIn = async (path) => (await world.db.collection(path).limit(1).get()).docs[0].ref.path;
   const { host, manager, place, done, thread } = world;
   const hostRow = (await world.inboxOf(host))[0].id;
-  const notice = (await world.all('outbox')).find(({ id }) => !id.includes('_')).id;
+  const notice = (await world.all('outbox')).find(({ subject }) => subject.type === 'message').id;
+  const askedAsWell = (await world.all('cleanings')).find(({ secondId }) => secondId).id;
+  const expected = (await world.addCleaning('2027-03-20')).id;
+  await world.db.doc('outages/gateway').create({ since: 0, retryAt: 0 });
+  await world.db.doc('migrations/to-2').create({ step: 0, lastId: null });
+
+  await world.db.doc(`questions/${place}_code`).create({ hostId: host });
 
   // For each document: who reads it, a change to try, who may make that change, and who may delete it.
   const documents = [
     ['release/current', PEOPLE.join(' '), { oldestApp: '9.0.0' }],
-    [`users/${host}`, 'host', { displayName: 'Minji', language: 'ko', 'notify.other': false }, 'host'],
+    [
+      `users/${host}`,
+      'host',
+      { displayName: 'Minji', language: 'ko', 'notify.chat': false, daysOff: [0] },
+      'host',
+    ],
     [`managerProfiles/${manager}`, 'host manager stranger', { bio: 'Careful' }, 'manager'],
     [`settlementAccounts/${manager}`, 'manager', { lastDigits: '0000' }],
     [`settlementSecrets/${manager}`, '', { accountNumber: 'x' }],
@@ -30,8 +43,23 @@ async function setUp() {
       'host',
     ],
     [await firstIn(`accommodations/${place}/supplies`), 'host manager backup', { minQty: 9 }, 'host', 'host'],
-    [`feeds/${place}`, 'host', { url: 'https://calendar.example/new.ics' }, 'host'],
-    [`manuals/${place}`, 'host manager', { text: 'Air the room' }, 'host'],
+    [`feeds/${place}`, 'host', { calendars: [] }],
+    ['syncRounds/last', 'host stranger', { startedAt: 0 }],
+    ['questions/late-work', 'host', { kind: 'change_code' }],
+    [`questions/${place}_code`, 'host', { until: '2027-01-01' }, '', 'host'],
+    [`relations/${host}_${manager}`, 'host manager', { accepted: true }],
+    ['offeredRuns/late-work', 'host manager', { status: 'taken' }],
+    [`readMarks/${thread}_${manager}`, 'manager', { readAt: 5 }, 'manager'],
+    [`cleanings/${askedAsWell}`, 'host manager backup', { status: 'accepted' }],
+    [`cleanings/${expected}`, 'host manager', { status: 'accepted' }],
+    ...(await Promise.all(
+      ['leases', 'outages', 'quotas', 'platformPauses', 'heartbeats', 'migrations'].map(async (name) => [
+        await firstIn(name),
+        '',
+        { until: 0 },
+      ]),
+    )),
+    [`manuals/${place}`, 'host manager', { text: 'Air the room', changedAt: serverTimestamp() }, 'host'],
     [`accessInfo/${place}`, 'host manager', { doorCode: '1111', changedAt: serverTimestamp() }, 'host'],
     [await firstIn('bookings'), 'host', { cancelled: true }],
     [`cleanings/${done.id}`, 'host manager', { fee: 1_000_000 }],
@@ -41,7 +69,7 @@ async function setUp() {
     [`outbox/${done.id}_day_before`, 'host manager', { deliveries: {} }],
     [`outbox/${notice}`, '', { dueAt: 0 }],
     [await firstIn('reminderTicks'), '', { scannedAt: 0 }],
-    [`schedules/${place}`, '', { managerIds: [world.stranger] }],
+    [`schedules/${place}`, 'host', { managerIds: [world.stranger] }],
     [`inbox/${hostRow}`, 'host', { openedAt: 1 }, 'host'],
     [`threads/${place}`, 'host manager backup', { memberIds: [world.stranger] }],
     [`threads/${thread}`, 'host manager', { memberIds: [world.stranger] }],
@@ -63,9 +91,11 @@ async function setUp() {
 }
 
 test('each document is read, changed and deleted only by those who should', async () => {
-  const { db, documents, whoCan } = await setUp();
+  const { documents, whoCan } = await setUp();
   const covered = new Set(documents.map(([path]) => path.split('/')[0]));
-  expect(covered).toEqual(new Set((await db.listCollections()).map(({ id }) => id)));
+  expect(covered).toEqual(
+    new Set(Object.keys(SCHEMAS).filter((name) => !/checklist|supplies|messages/.test(name))),
+  );
 
   for (const [path, readers, change, writers = '', deleters = ''] of documents) {
     expect.soft(await whoCan((client) => client.doc(path).get()), `read ${path}`).toBe(readers);
@@ -99,6 +129,13 @@ test("a list of one person's documents is theirs alone", async () => {
     ['applications', ['hostId', '==', host], 'host'],
     ['applications', ['managerId', '==', manager], 'manager'],
     ['managerProfiles', ['hidden', '==', false], 'host stranger'],
+    ['cleanings', ['secondId', '==', manager], 'manager'],
+    ['cleanings', ['expectedId', '==', manager], 'manager'],
+    ['relations', ['hostId', '==', host], 'host'],
+    ['relations', ['managerId', '==', manager], 'manager'],
+    ['questions', ['hostId', '==', host], 'host'],
+    ['readMarks', ['userId', '==', manager], 'manager'],
+    ['outbox', ['people', 'array-contains', host], ''],
     ['feeds', ['id', '==', place], ''],
     ['accessInfo', ['id', '==', place], ''],
     [`accommodations/${place}/checklist`, ['order', '>=', 0], 'host manager backup'],
@@ -124,7 +161,7 @@ test('a new document is made only by its owner, with the listed fields and no ot
   const world = await setUp();
   const { host, manager, backup, place, thread, as, whoCan } = world;
   const copyOf = async (name, id) => ({ ...(await world.read(name, id)), id: 'new' });
-  const unsynced = { syncStatus: 'none', lastSyncAt: null, syncDigest: null };
+  const unsynced = { syncStatus: 'none', lastSyncAt: null };
   const message = {
     id: 'new',
     senderId: manager,
@@ -147,7 +184,9 @@ test('a new document is made only by its owner, with the listed fields and no ot
         { name: '' },
         { name: 'x'.repeat(61) },
         { syncStatus: 'ok' },
-        { syncDigest: 'x' },
+        { lastSyncAt: 1 },
+        { windowEnd: '10:00' },
+        { keptIds: ['a/b'] },
       ],
     ],
     [
@@ -166,7 +205,13 @@ test('a new document is made only by its owner, with the listed fields and no ot
       `threads/${thread}/messages`,
       message,
       'manager',
-      [{ senderName: 'Kim Minji' }, { text: 'x'.repeat(2001) }, { text: null }, { sentAt: new Date(0) }],
+      [
+        { senderName: 'Kim Minji' },
+        { text: 'x'.repeat(2001) },
+        { text: null },
+        { sentAt: new Date(0) },
+        { writtenAt: 'now' },
+      ],
     ],
     [
       'outsideCleanings',
@@ -174,12 +219,34 @@ test('a new document is made only by its owner, with the listed fields and no ot
       'manager',
       [{ fee: 1_000_001 }, { date: '1 March' }],
     ],
-    ['jobPostings', postingBy(host, 'new'), 'host', [{ status: 'filled' }, { endDate: '2027-01-01' }]],
+    [
+      'jobPostings',
+      postingBy(host, 'new'),
+      'host',
+      [{ status: 'filled' }, { endDate: '2027-01-01' }, { createdAt: seoul('2027-04-02 00:00') }],
+    ],
     [
       'applications',
       applicationTo(postingBy(host), backup),
       'backup',
-      [{ status: 'chosen' }, { hostId: backup }],
+      [{ status: 'chosen' }, { hostId: backup }, { createdAt: seoul('2027-04-02 00:00') }],
+    ],
+    [
+      'readMarks',
+      { id: `${place}_${backup}`, userId: backup, threadId: place, readAt: 1, openUntil: 0 },
+      'backup',
+      [{ threadId: thread }, { readAt: 'all' }],
+    ],
+    [
+      'readMarks',
+      { id: `${thread}_${backup}`, userId: backup, threadId: thread, readAt: 1, openUntil: 0 },
+      '',
+    ],
+    ['feeds', { id: place, url: 'https://calendar.example/unread.ics' }, ''],
+    [
+      'relations',
+      { id: `${world.stranger}_${manager}`, hostId: world.stranger, managerId: manager, finished: true },
+      '',
     ],
     ['cleanings', await copyOf('cleanings', world.done.id), ''],
     ['runs', { ...(await copyOf('runs', world.done.id)), id: world.next.id }, ''],
@@ -213,6 +280,9 @@ test("not even its owner writes the server's fields of a document", async () => 
     [`users/${host}`, { plan: 'pro' }],
     [`users/${host}`, { pushToken: `phone-${manager}` }],
     [`users/${host}`, { deletionRequestedAt: 1 }],
+    [`users/${host}`, { 'devices.another': { token: 'stolen' } }],
+    [`users/${host}`, { daysOff: [7] }],
+    [`managerProfiles/${manager}`, { searchKeys: ['a'] }],
     [`users/${host}`, { 'notify.premium': true }],
     [`managerProfiles/${manager}`, { code: 'AAAAA' }],
     [`managerProfiles/${manager}`, { hidden: true }],

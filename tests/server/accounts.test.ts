@@ -55,6 +55,7 @@ describe('a manager who asks for deletion', () => {
   test('is at once disabled, hidden, unreachable and replaced by the backup', async () => {
     const world = await furnish(await createWorld());
     await world.answer(world.next, 'accept');
+    world.pushes.length = 0;
     await leave(world, world.manager);
     expect((await world.services.auth.getUser(world.manager)).disabled).toBe(true);
     expect(await world.read('users', world.manager)).toMatchObject({
@@ -103,7 +104,7 @@ describe('a host who asks for deletion', () => {
       { status: 'done' },
       { status: 'cancelled', cancelReason: 'host_left' },
     ]);
-    expect(world.titlesTo(world.manager).at(-1)).toBe('Cleaning cancelled');
+    expect(world.titlesTo(world.manager).at(-1)).toBe('Cleaning cancelled (2)');
     expect((await world.read('jobPostings', 'posting')).status).toBe('closed');
   });
 
@@ -153,9 +154,9 @@ describe('a host who asks for deletion', () => {
   });
 });
 
-test('once both have left, nothing that they shared remains, and their tokens start no new account', async () => {
+test('once all have left, nothing that they shared remains, and their tokens start no new account', async () => {
   const world = await furnish(await createWorld());
-  await Promise.all([leave(world, world.host), leave(world, world.manager)]);
+  await Promise.all([world.host, world.manager, world.backup].map((userId) => leave(world, userId)));
   await purge(world);
   const kept = new Set(Object.keys(await dump(world)).map((path) => path.split('/')[0]));
   for (const name of ['cleanings', 'runs', 'photos', 'threads', 'accommodations'])

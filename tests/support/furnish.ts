@@ -1,5 +1,9 @@
 import { FieldValue } from 'firebase-admin/firestore';
-import { describePlace, finishRun, startRun } from '../../dev/actors';
+import { readMarkId } from '@domain/chat';
+import { SyncFailure } from '@domain/feeds/syncError';
+import { emptyRun } from '@domain/run';
+import { dayOf } from '@domain/time';
+import { addPlace, describePlace, finishRun, startRun } from '../../dev/actors';
 import { drawRoom } from '../../dev/drawRoom';
 import { detailsOf } from '../../dev/seed';
 import { newStay } from '../../dev/standIns/calendars';
@@ -27,6 +31,36 @@ export const applicationTo = (posting, managerId) => ({
   message: 'I live nearby',
   createdAt: 1,
 });
+
+/** Takes a second place through the ways in which a cleaning changes hands. */
+async function changeHands(world) {
+  const { host, manager, backup, call } = world;
+  const accommodationId = await addPlace(world, {
+    hostId: host,
+    name: 'Seochon Attic',
+    dedicatedManagerId: manager,
+    backupManagerId: backup,
+  });
+  const date = dayOf(world.now());
+  const accepted = async () => world.answer(await world.addCleaning(date, { accommodationId }), 'accept');
+
+  const handedBack = await world.answer(await accepted(), 'decline');
+  await call(host, 'markDone', { cleaningId: handedBack.id, managerId: backup });
+
+  const { id: cleaningId } = await accepted();
+  await call(manager, 'sayOnMyWay', { cleaningId, date });
+  await world.reassign({ id: cleaningId }, backup);
+  await call(manager, 'offerRun', { offerId: 'late-work', cleaningId, date, run: emptyRun(cleaningId) });
+  await call(host, 'askBackup', { cleaningId });
+
+  await world.link(
+    () => Promise.reject(new SyncFailure('server_error', world.now() + 1)),
+    accommodationId,
+    'busy.example',
+  );
+  await world.run('syncFeeds');
+  await world.db.doc(`accommodations/${accommodationId}`).update({ keptIds: [manager] });
+}
 
 /** Gives a world something in every collection: a finished cleaning, a requested one, and a stranger with both roles. */
 export async function furnish(world) {
@@ -63,6 +97,10 @@ export async function furnish(world) {
       .doc(`threads/${thread}/messages/${id}`)
       .create({ id, senderId, senderName, text: null, photoId: id, sentAt: FieldValue.serverTimestamp() });
     await world.functions.onMessageSent.run({ params: { threadId: thread, id } });
+    const markId = readMarkId(thread, senderId);
+    await db
+      .doc(`readMarks/${markId}`)
+      .create({ id: markId, userId: senderId, threadId: thread, readAt: 0, openUntil: 0 });
   }
 
   await call(manager, 'uploadPhoto', { photoId: 'portfolio', target: { kind: 'portfolio' }, base64: JPEG });
@@ -79,5 +117,18 @@ export async function furnish(world) {
   const application = applicationTo(posting, manager);
   await db.doc('jobPostings/posting').create(posting);
   await db.doc(`applications/${application.id}`).create(application);
+  await world.functions.onApplicationChanged.run({ params: application });
+
+  const hiring = { ...postingBy(host, 'hiring'), fee: 55_000 };
+  await db.doc('jobPostings/hiring').create(hiring);
+  await db.doc(`applications/hiring_${manager}`).create(applicationTo(hiring, manager));
+  await call(host, 'chooseApplicant', {
+    postingId: 'hiring',
+    managerId: manager,
+    accommodationId: place,
+    slot: 'dedicated',
+  });
+  await changeHands(world);
+
   return { ...world, stranger, done, next, thread };
 }

@@ -1,4 +1,5 @@
 import { answerRequest } from '@domain/answers';
+import { editPlan, markDone } from '@domain/hostChoices';
 import { addCleaning } from '@domain/schedule';
 import { dayOf, timeOf } from '@domain/time';
 import { living, scheduleWith } from './schedule';
@@ -17,7 +18,10 @@ export function story(madeAt, fields = {}, place = {}) {
     /** Lets time pass, then applies a rule to the cleaning. */
     at(time, rule, ...rest) {
       until(time);
-      life.change((schedule) => rule(schedule, cleaning, ...rest), rule === answerRequest ? rest[0] : 'host');
+      life.change(
+        (schedule) => rule(schedule, cleaning, ...rest),
+        rule === answerRequest ? rest[0] : [editPlan, markDone].includes(rule) && 'host',
+      );
     },
     /** Lets time pass, and gives what has been told since this was last asked. */
     toldBy(time) {

@@ -54,3 +54,22 @@ describe.runIf(s3.bucketUrl)('an S3-compatible store', () => {
     await expect(store.put(randomUUID(), randomBytes(10), 'image/jpeg')).rejects.toThrow('403');
   });
 });
+
+test.each([
+  ['NoSuchKey', true],
+  ['NoSuchBucket', false],
+])('a removal answered with 404 %s succeeds: %s', async (code, succeeds) => {
+  const bucketUrl = await serve((_request, response) => response.writeHead(404).end(`<Code>${code}</Code>`));
+  const removal = createS3Store({
+    bucketUrl,
+    region: 'any',
+    accessKeyId: 'id',
+    secretAccessKey: 'secret',
+  }).remove('gone');
+  expect(
+    await removal.then(
+      () => true,
+      () => false,
+    ),
+  ).toBe(succeeds);
+});

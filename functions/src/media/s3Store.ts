@@ -22,8 +22,11 @@ export function createS3Store({ bucketUrl, ...credentials }: S3Settings): MediaS
       ...init,
       signal: AbortSignal.timeout(30 * SECOND),
     });
-    await response.arrayBuffer();
-    if (!response.ok) throw new Error(`The media store answered ${init.method} with ${response.status}`);
+    const answer = await response.text();
+    const isGoneAlready =
+      init.method === 'DELETE' && response.status === 404 && !answer.includes('NoSuchBucket');
+    if (!response.ok && !isGoneAlready)
+      throw new Error(`The media store answered ${init.method} with ${response.status}`);
   }
 
   return {
