@@ -13,5 +13,6 @@ export default defineConfig({
     hookTimeout: 120_000,
     silent: 'passed-only',
     maxWorkers: 2,
+    server: { deps: { inline: ['expo-auth-session'] } },
   },
 });

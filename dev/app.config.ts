@@ -4,6 +4,7 @@ import { expo } from '../app.json';
 const config: ExpoConfig = {
   name: expo.name,
   slug: expo.slug,
+
   scheme: expo.scheme,
   platforms: ['web', 'ios', 'android'],
   userInterfaceStyle: 'automatic',

@@ -8,7 +8,7 @@ import {
   signInWithEmailAndPassword,
   signOut,
 } from 'firebase/auth';
-import { services, type Stop } from '@/config/services';
+import { services, type SocialSignIn, type Stop } from '@/config/services';
 import { language } from '@/i18n';
 import { withinPatience } from './firestore';
 import { problemOf } from './problems';
@@ -26,8 +26,7 @@ export const signIn = ({ email, password }: Login): Promise<unknown> =>
 export const signUp = ({ email, password }: Login): Promise<unknown> =>
   withinPatience(createUserWithEmailAndPassword(auth(), email, password));
 
-export async function signInSocially(): Promise<void> {
-  const { social } = services();
+export async function signInSocially(social: SocialSignIn): Promise<void> {
   const token = await social.requestIdToken();
   if (token)
     await withinPatience(

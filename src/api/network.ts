@@ -1,7 +1,8 @@
 import { disableNetwork, enableNetwork, onSnapshot } from 'firebase/firestore';
-import { RELEASE_ID } from '@domain/release';
+import { type Release, RELEASE_ID } from '@domain/release';
 import { services, type Stop } from '@/config/services';
-import { ref } from './firestore';
+import type { Source } from '@/store/live';
+import { documentSource, ref } from './firestore';
 
 /** Makes listeners reconnect now. Left alone, they sit out a backoff that has grown while offline. */
 export async function restartNetwork(): Promise<void> {
@@ -18,3 +19,5 @@ export const watchReachable = (report: (reachable: boolean) => void): Stop =>
     ({ metadata }) => report(!metadata.fromCache),
     () => report(true),
   );
+
+export const releaseSource = (): Source<Release | null> => documentSource('release', RELEASE_ID);

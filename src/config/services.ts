@@ -38,7 +38,7 @@ export interface Services {
   firebase: Firebase;
   clock: Clock;
   push: DevicePush;
-  social: SocialSignIn;
+  social: SocialSignIn | null;
 }
 
 let provided: Services | undefined;

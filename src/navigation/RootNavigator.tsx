@@ -2,10 +2,12 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
 import { RunFollowers } from '@/components/run/RunFollowers';
+import { useMustUpdate } from '@/features/appUpdate/useMustUpdate';
 import { MemberContext } from '@/hooks/useMember';
 import { t } from '@/i18n';
 import { ChooseRoleScreen } from '@/screens/auth/ChooseRoleScreen';
 import { OpeningScreen } from '@/screens/auth/OpeningScreen';
+import { UpdateScreen } from '@/screens/auth/UpdateScreen';
 import { useSession } from '@/store/session';
 import { useColors } from '@/theme';
 import { guardScreen } from './guardScreen';
@@ -21,7 +23,8 @@ import { Stack } from './stacks/Stack';
 import { Tabs } from './Tabs';
 
 export function RootNavigator(): ReactElement {
-  const { stage, member } = useSession();
+  const session = useSession();
+  const { stage, member } = useMustUpdate() ? { stage: 'outdated', member: null } : session;
   const { background, primary } = useColors();
   if (stage === 'loading') return <OpeningScreen />;
   return (
@@ -35,6 +38,7 @@ export function RootNavigator(): ReactElement {
         documentTitle={{ formatter: () => t('common.appName') }}
       >
         <Stack.Navigator screenLayout={guardScreen} screenOptions={{ headerShown: false }}>
+          {stage === 'outdated' && <Stack.Screen name="Update" component={UpdateScreen} />}
           {stage === 'signedOut' && authScreens}
           {stage === 'choosingRole' && <Stack.Screen name="ChooseRole" component={ChooseRoleScreen} />}
           {member && (

@@ -10,6 +10,7 @@ export type Routes = {
   SignUp: undefined;
   ResetPassword: undefined;
   ChooseRole: undefined;
+  Update: undefined;
 
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   Inbox: undefined;

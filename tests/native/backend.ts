@@ -11,7 +11,7 @@ function listen(listener) {
 }
 
 export function resetBackend(documents) {
-  Object.assign(backend, { documents, signedIn: true, calls: [], updated: [], callsToFail: 0 });
+  Object.assign(backend, { documents, signedIn: true, calls: [], updated: [], callsToFail: 0, restarts: 0 });
 }
 
 export const auth = {
@@ -26,6 +26,8 @@ const ignored = () => undefined;
 
 export const firestore = {
   ...Object.fromEntries(['collection', 'query', 'where', 'orderBy', 'limit'].map((name) => [name, ignored])),
+  disableNetwork: async () => backend.restarts++,
+  enableNetwork: ignored,
   doc: (_db, path, id) => `${path}/${id}`,
   updateDoc: async (path) => backend.updated.push(path),
   onSnapshot: (path, _options, observer) =>
@@ -40,8 +42,8 @@ export const firestore = {
 
 const USER_CHANGES = {
   addRole: ({ role }) => ({ roles: [role] }),
-  registerPushToken: ({ token }) => ({ pushToken: token }),
-  releasePushToken: () => ({ pushToken: null }),
+  registerPushToken: (device) => ({ devices: { phone: { ...device, registeredAt: 0 } } }),
+  releasePushToken: () => ({ devices: {} }),
 };
 
 export const functions = {

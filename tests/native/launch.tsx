@@ -4,6 +4,7 @@ import { act, configure, renderAsync, screen, userEvent } from '@testing-library
 import { AppState } from 'react-native';
 import { provideServices } from '@/config/services';
 import { createDevicePush } from '@/features/push/device';
+import { deviceMemory } from '@/features/push/deviceMemory';
 import { usePush } from '@/features/push/registration';
 import { useSession } from '@/store/session';
 import { App } from '../../App';
@@ -18,7 +19,7 @@ const stateListeners = new Set();
 beforeEach(async () => {
   resetPhone();
   await AsyncStorage.clear();
-  for (const store of [useSession, usePush]) store.setState(store.getInitialState());
+  for (const store of [useSession, usePush, deviceMemory]) store.setState(store.getInitialState());
   jest.mocked(AppState.addEventListener).mockImplementation((_event, listener) => {
     stateListeners.add(listener);
     return { remove: () => stateListeners.delete(listener) };
@@ -35,6 +36,10 @@ export async function launch({ user, cleaning } = {}) {
   resetBackend({
     'users/me': {
       id: 'me',
+      authId: 'me',
+      language: 'en',
+      createdAt: 0,
+      deletionRequestedAt: null,
       displayName: 'Jisoo',
       roles: ['host', 'manager'],
       notify: { day_before: true, day_of: true, other: true },
@@ -47,7 +52,7 @@ export async function launch({ user, cleaning } = {}) {
     firebase: { auth: { currentUser: { email: 'jisoo@example.com', displayName: 'Jisoo' } } },
     clock: { now: () => seoul('2027-03-01 10:00') },
     push: createDevicePush(),
-    social: { name: 'Example' },
+    social: null,
   });
   await renderAsync(<App />);
 }

@@ -10,6 +10,8 @@ export function resetPhone() {
     userAllows: true,
     token: 'first-token',
     lastResponse: null,
+    channels: [{ id: 'cleanings' }],
+    unregistersToFail: 0,
     tokenListeners: new Set(),
     tapListeners: new Set(),
   });
@@ -22,8 +24,8 @@ export function rotateToken(token) {
   phone.tokenListeners.forEach((listener) => listener(deviceToken()));
 }
 
-export function tapPush(data) {
-  phone.lastResponse = { notification: { request: { content: { data } } } };
+export function tapPush(data, date = Math.random()) {
+  phone.lastResponse = { notification: { date, request: { identifier: 'push', content: { data } } } };
   phone.tapListeners.forEach((listener) => listener(phone.lastResponse));
 }
 
@@ -38,7 +40,9 @@ const listenOn = (name) => (listener) => {
 };
 
 export const notifications = {
-  AndroidImportance: { HIGH: 'high' },
+  AndroidImportance: { HIGH: 'high', DEFAULT: 'default', LOW: 'low', NONE: 'none' },
+  getNotificationChannelsAsync: async () => phone.channels,
+  deleteNotificationChannelAsync: async (id) => phone.log.push(`delete ${id}`),
   setNotificationHandler: (handler) => (phone.handler = handler),
   setNotificationChannelAsync: async (id, { importance }) => phone.log.push(`channel ${id} ${importance}`),
   getPermissionsAsync: async () => permission(),
@@ -59,5 +63,8 @@ export const notifications = {
   getLastNotificationResponse: () => phone.lastResponse,
   clearLastNotificationResponse: () => (phone.lastResponse = null),
   dismissAllNotificationsAsync: async () => phone.log.push('empty tray'),
-  unregisterForNotificationsAsync: async () => phone.log.push('unregister'),
+  async unregisterForNotificationsAsync() {
+    if (phone.unregistersToFail-- > 0) throw new Error('SERVICE_NOT_AVAILABLE');
+    phone.log.push('unregister');
+  },
 };

@@ -7,7 +7,10 @@ import { phone, rotateToken, tapPush } from './phone';
 
 const device = (token) => ({ token, platform: Platform.OS });
 const registered = (token) => ['registerPushToken', { ...device(token), language: 'en' }];
-const released = (token) => ['releasePushToken', device(token)];
+const released = (token) => ['releasePushToken', { token }];
+const forgotten = (token) => ['forgetDevice', { userId: 'me', token }];
+const shows = async (data) =>
+  (await phone.handler.handleNotification({ request: { content: { data } } })).shouldShowBanner;
 const expectCalls = (...calls) => waitFor(() => expect(backend.calls).toEqual(calls));
 
 describe('registering', () => {
@@ -19,7 +22,10 @@ describe('registering', () => {
     await press('Continue');
     await expectCalls(['addRole', expect.anything()], registered('first-token'));
     expect(phone.log).toEqual([
-      ...Platform.select({ ios: [], android: ['channel cleanings high'] }),
+      ...Platform.select({
+        ios: [],
+        android: ['delete cleanings', 'channel urgent high', 'channel normal default', 'channel quiet low'],
+      }),
       'ask',
       'token',
     ]);
@@ -29,7 +35,7 @@ describe('registering', () => {
     await launch();
     await expectCalls(registered('first-token'));
     await act(async () => rotateToken('second-token'));
-    await expectCalls(registered('first-token'), registered('second-token'));
+    await expectCalls(registered('first-token'), released('first-token'), registered('second-token'));
     expect(phone.log.filter((entry) => entry === 'token')).toHaveLength(1);
   });
 
@@ -38,7 +44,7 @@ describe('registering', () => {
     await expectCalls(registered('first-token'));
     backend.callsToFail = 1;
     await act(async () => rotateToken('second-token'));
-    await expectCalls(registered('first-token'), registered('second-token'));
+    await expectCalls(registered('first-token'), released('first-token'), registered('second-token'));
   });
 
   test('when denied, Home leads to the settings, and coming back allowed registers', async () => {
@@ -68,8 +74,29 @@ describe('registering', () => {
     await press('Sign out');
     await screen.findByRole('button', { name: 'Sign in' });
     await act(async () => rotateToken('second-token'));
-    expect(backend.calls).toEqual([registered('first-token'), released('first-token')]);
+    expect(backend.calls).toEqual([registered('first-token'), forgotten('first-token')]);
     expect(phone.log.slice(-2)).toEqual(['empty tray', 'unregister']);
+    expect(screen.queryByRole('button', { name: /^Continue with/ })).toBeNull();
+  });
+
+  test('a sign-out made offline shows nothing meanwhile, and is finished later', async () => {
+    await launch();
+    await expectCalls(registered('first-token'));
+    Object.assign(backend, { callsToFail: 1 });
+    Object.assign(phone, { unregistersToFail: 1 });
+    await press('Settings', 'tab');
+    await press('Sign out');
+    await screen.findByRole('button', { name: 'Sign in' });
+    expect(await shows({ userId: 'me', role: 'host' })).toBe(false);
+    await expectCalls(registered('first-token'), forgotten('first-token'));
+    await waitFor(() => expect(phone.log).toContain('unregister'));
+  });
+
+  test('Home says when an Android channel is off', async () => {
+    phone.channels = [{ id: 'urgent', importance: 'none' }];
+    await launch();
+    await expectCalls(registered('first-token'));
+    expect(screen.queryByText('Some notifications are off') !== null).toBe(Platform.OS === 'android');
   });
 });
 
@@ -124,9 +151,24 @@ describe('a push', () => {
 
   test('that arrives while the app is open shows a banner', async () => {
     await launch();
-    expect(await phone.handler.handleNotification()).toMatchObject({
-      shouldShowBanner: true,
-      shouldShowList: true,
-    });
+    await hostHome();
+    expect(await shows(link)).toBe(true);
+  });
+
+  test('whose tap is handed over again at a later launch opens nothing', async () => {
+    tapPush(link, 1);
+    await launch();
+    await screen.findByRole('button', { name: 'Accept' });
+    await screen.unmountAsync();
+    tapPush(link, 1);
+    await launch();
+    await expectCalls(registered('first-token'));
+    expect([screen.queryByRole('button', { name: 'Back' }), backend.updated]).toEqual([null, []]);
+  });
+
+  test('for several cleanings opens their day', async () => {
+    tapPush({ userId: 'me', role: 'host', date: '2027-03-02' });
+    await launch();
+    expect(await screen.findByText('Tomorrow · Tue, Mar 2')).toBeVisible();
   });
 });

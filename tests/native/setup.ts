@@ -17,3 +17,5 @@ jest.mock('firebase/app', () => ({ FirebaseError: class extends Error {} }));
 jest.mock('firebase/auth', () => jest.requireActual('./backend').auth);
 jest.mock('firebase/firestore', () => jest.requireActual('./backend').firestore);
 jest.mock('firebase/functions', () => jest.requireActual('./backend').functions);
+
+jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));

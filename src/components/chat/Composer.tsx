@@ -4,7 +4,8 @@ import { messageText } from '@domain/chat';
 import { Input } from '@/components/form/TextField';
 import { IconButton } from '@/components/ui/Button';
 import { Column, Row } from '@/components/ui/layout';
-import { type PhotoOrigin, pickForQueue } from '@/features/photos/pick';
+import { capture } from '@/features/photos/capture';
+import type { PhotoOrigin } from '@/features/photos/pick';
 import { queue } from '@/features/queue';
 import { useAction } from '@/hooks/useAction';
 import { useLeaveGuard } from '@/hooks/useEditor';
@@ -21,10 +22,7 @@ export function Composer({ threadId }: { threadId: string }): ReactElement {
     if (text) queue.say(threadId, { text });
     setTyped('');
   };
-  const attach = useAction(async (origin: PhotoOrigin) => {
-    const photoId = await pickForQueue(origin);
-    if (photoId) queue.say(threadId, { photoId });
-  });
+  const attach = useAction((origin: PhotoOrigin) => capture(origin, { type: 'chat', threadId }));
 
   return (
     <Row gap="none" style={styles.bar}>

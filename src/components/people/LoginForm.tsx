@@ -18,6 +18,7 @@ export function LoginForm({ mode }: { mode: keyof typeof MODES }): ReactElement 
   const { schema, send, password } = MODES[mode];
   const form = useSubmitForm(schema, { email: '', password: '' }, send);
   const social = useAction(signInSocially);
+  const provider = services().social;
   return (
     <>
       <TextField control={form.control} name="email" label={t('auth.email')} {...EMAIL_INPUT} />
@@ -31,12 +32,14 @@ export function LoginForm({ mode }: { mode: keyof typeof MODES }): ReactElement 
         {...EXACT_TEXT}
       />
       <Submit form={form} label={t(`auth.${mode}`)} />
-      <Button
-        look="soft"
-        label={t('auth.social', { name: services().social.name })}
-        busy={social.busy}
-        onPress={social.run}
-      />
+      {provider && (
+        <Button
+          look="soft"
+          label={t('auth.social', { name: provider.name })}
+          busy={social.busy}
+          onPress={() => social.run(provider)}
+        />
+      )}
     </>
   );
 }

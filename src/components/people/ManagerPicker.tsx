@@ -107,7 +107,12 @@ export function ManagerPicker({
   return (
     <Sheet tall title={title} onClose={onClose}>
       <Inset>
-        <SearchInput label={t('managers.search')} value={name} onChangeText={setName} />
+        <SearchInput
+          label={t('managers.search')}
+          placeholder={t('managers.searchHint')}
+          value={name}
+          onChangeText={setName}
+        />
         {region && !isSearching ? (
           <Segments
             values={[region, '']}

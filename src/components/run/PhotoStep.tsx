@@ -12,24 +12,23 @@ import { Row } from '@/components/ui/layout';
 import { Body } from '@/components/ui/Screen';
 import { Segments } from '@/components/ui/Segments';
 import { Text } from '@/components/ui/Text';
-import { pickForQueue } from '@/features/photos/pick';
+import { capture } from '@/features/photos/capture';
 import type { RunInHand } from '@/features/run/useRun';
 import { useAction } from '@/hooks/useAction';
 import { t } from '@/i18n';
 
-interface Props extends Pick<RunInHand, 'run' | 'take'> {
+interface Props extends RunInHand {
   kind: RunPhotoKind;
   checklist: ChecklistLine[];
 }
 
-export function PhotoStep({ run, take, kind, checklist }: Props): ReactElement {
+export function PhotoStep({ cleaning, run, take, kind, checklist }: Props): ReactElement {
   const [zone, setZone] = useState('');
   const photos = photosOf(run, kind);
   const zones = unique(checklist.map((line) => line.zone));
   const add = useAction(async () => {
     if (photos.length >= MAX_PHOTOS_PER_KIND) throw new Refusal('too_many_photos');
-    const photoId = await pickForQueue('camera');
-    if (photoId) take({ type: 'photo', photoId, kind, zone: zone || null });
+    await capture('camera', { type: 'run', cleaning, kind, zone: zone || null });
   });
 
   return (

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Column, Row } from '@/components/ui/layout';
-import { pickForQueue } from '@/features/photos/pick';
+import { capture } from '@/features/photos/capture';
 import { queue, useQueue } from '@/features/queue';
 import { type Queued, workOf } from '@/features/queue/state';
 import { useAction } from '@/hooks/useAction';
@@ -20,7 +20,7 @@ function discardPhoto(upload: Queued<'upload'>): void {
 }
 
 function RefusedUpload({ upload }: { upload: Queued<'upload'> }): ReactElement {
-  const replace = useAction(async () => (await pickForQueue('camera', upload.id)) && queue.retry(upload));
+  const replace = useAction(() => capture('camera', { type: 'replacement', photoId: upload.id }));
   return (
     <Row wrap>
       <Unsent item={upload} onDiscard={() => discardPhoto(upload)} />

@@ -1,4 +1,4 @@
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import type { PhotoFiles } from './photoFiles';
 
 // Documents rather than the cache, which the system may empty while a photo is still unsent.
@@ -15,4 +15,10 @@ export const photoFiles: PhotoFiles = {
   read: async (photoId) => existing(photoId)?.base64() ?? null,
   uriOf: async (photoId) => existing(photoId)?.uri ?? null,
   remove: async (photoId) => existing(photoId)?.delete(),
+  clearCache(uris) {
+    const left =
+      uris?.map((uri) => new File(uri)) ??
+      ['ImagePicker', 'ImageManipulator'].map((name) => new Directory(Paths.cache, name));
+    for (const entry of left) if (entry.uri.startsWith(Paths.cache.uri) && entry.exists) entry.delete();
+  },
 };

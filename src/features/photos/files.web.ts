@@ -11,4 +11,5 @@ export const photoFiles: PhotoFiles = {
     return base64 && `data:image/jpeg;base64,${base64}`;
   },
   remove: (photoId) => del(photoId, store),
+  clearCache: (uris) => uris?.forEach((uri) => URL.revokeObjectURL(uri)),
 };

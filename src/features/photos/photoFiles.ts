@@ -5,4 +5,6 @@ export interface PhotoFiles {
   /** Something that an image view can show, or null if the file is not there. */
   uriOf: (photoId: string) => Promise<string | null>;
   remove: (photoId: string) => Promise<void>;
+  /** Removes what the picker and the resizer have left behind: these files, or all. */
+  clearCache: (uris?: string[]) => void;
 }

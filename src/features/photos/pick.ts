@@ -25,42 +25,33 @@ async function choose(origin: PhotoOrigin): Promise<ImagePicker.ImagePickerAsset
 }
 
 /** Drawing the picture afresh turns it upright and leaves its metadata, location included, behind. */
-async function shrink(asset: ImagePicker.ImagePickerAsset): Promise<string> {
+export async function shrink(asset: ImagePicker.ImagePickerAsset): Promise<string> {
   const context = ImageManipulator.manipulate(asset.uri);
   // The picker reports the upright size, or 0 where the system gave it none.
   const size = asset.width > 0 ? asset : await context.renderAsync();
   const resized = await context.resize(fitLongEdge(size)).renderAsync();
-  const { base64 } = await resized.saveAsync({ format: SaveFormat.JPEG, compress: 0.8, base64: true });
+  const { base64, uri } = await resized.saveAsync({ format: SaveFormat.JPEG, compress: 0.8, base64: true });
   for (const held of [resized, context]) held.release();
+  photoFiles.clearCache([asset.uri, uri]);
   if (!base64) throw new LocalProblem('photo_broken');
   return base64;
 }
 
-/** A JPEG ready for upload, or null if the user backs out. */
-async function pick(origin: PhotoOrigin): Promise<{ photoId: string; base64: string } | null> {
+/** A JPEG ready for upload, in base64, or null if the user backs out. */
+export async function pick(origin: PhotoOrigin): Promise<string | null> {
   try {
     const asset = await choose(origin);
     if (!asset) return null;
     if ((asset.fileSize ?? 0) > MAX_ORIGINAL_BYTES) throw new LocalProblem('photo_too_large');
-    return { photoId: randomUUID(), base64: await shrink(asset) };
+    return await shrink(asset);
   } catch (error) {
     throw error instanceof LocalProblem ? error : new LocalProblem('photo_broken');
   }
 }
 
-/** Saves a photo on the phone for the queue to send, and returns its id. */
-export async function pickForQueue(
-  origin: PhotoOrigin,
-  photoId: string = randomUUID(),
-): Promise<string | null> {
-  const photo = await pick(origin);
-  if (photo) await photoFiles.write(photoId, photo.base64);
-  return photo && photoId;
-}
-
 /** Uploads a photo for the user's profile, and returns its id. */
 export async function pickForProfile(): Promise<string | null> {
-  const photo = await pick('library');
-  if (photo) await uploadPhoto({ ...photo, target: { kind: 'portfolio' } });
-  return photo?.photoId ?? null;
+  const [base64, photoId] = [await pick('library'), randomUUID()];
+  if (base64) await uploadPhoto({ photoId, base64, target: { kind: 'portfolio' } });
+  return base64 && photoId;
 }

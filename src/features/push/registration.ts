@@ -23,9 +23,11 @@ export function keepPushRegistered(userId: string): Stop {
   let failures = 0;
   let retry: ReturnType<typeof setTimeout> | undefined;
   let stored: string | undefined;
+  let latest: string | undefined;
 
   async function store(device: PushToken | null): Promise<void> {
     if (stopped || !device) return;
+    latest = device.token;
     const { token: former } = deviceMemory.getState();
     if (former !== device.token && former && storedDevice(former)) await releasePushToken({ token: former });
     deviceMemory.setState({ token: device.token });
@@ -58,8 +60,7 @@ export function keepPushRegistered(userId: string): Stop {
   persist(refresh(push.ensurePermission()));
   // The phone also reports here the token that `refresh` has just asked for.
   const stopRotation = push.onTokenChange((reported) => {
-    const { token } = deviceMemory.getState();
-    if (!usePush.getState().denied && token && token !== reported.token) persist(store(reported));
+    if (!usePush.getState().denied && latest && latest !== reported.token) persist(store(reported));
   });
   // The user may be back from changing the permission in the phone's settings.
   const foreground = AppState.addEventListener(

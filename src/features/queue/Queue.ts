@@ -3,6 +3,7 @@ import type { Cleaning } from '@domain/cleaning';
 import { uniqueById } from '@domain/lists';
 import { Refusal, type RefusalReason } from '@domain/refusal';
 import { obstacle, type Run, type RunAction } from '@domain/run';
+import type { Stop } from '@/config/services';
 import { backoff } from '@/store/live';
 import { fateOf, marked, uploadOf, withInterruption, without, withStep, withSteps } from './edits';
 import { laneOf, nextBatches } from './lanes';
@@ -40,6 +41,7 @@ export class Queue {
   readonly store = createStore<QueueState>(() => EMPTY_QUEUE);
   private shelf: Shelf | null = null;
   private lanes = new Map<string, Lane>();
+  private isHeld = false;
   private saved: Promise<unknown> = Promise.resolve();
 
   constructor(private readonly parts: QueueParts) {}
@@ -117,9 +119,18 @@ export class Queue {
     this.change(({ items }) => ({ items: without(items, [item.id, photoIn(item)]) }));
   }
 
-  retry(item: QueueItem): void {
+  retry(item: Pick<QueueItem, 'id'>): void {
     this.change(({ items }) => ({ items: marked(items, [item.id], { refusal: undefined, stalled: false }) }));
     this.wake();
+  }
+
+  /** Sends nothing until the returned function is called. */
+  hold(): Stop {
+    this.isHeld = true;
+    return () => {
+      this.isHeld = false;
+      this.pump();
+    };
   }
 
   /** Ends every backoff. */
@@ -150,6 +161,7 @@ export class Queue {
   }
 
   private pump(): void {
+    if (this.isHeld) return;
     for (const [name, batch] of nextBatches(this.store.getState().items)) {
       const lane = this.lanes.get(name) ?? { sending: false, failures: 0 };
       this.lanes.set(name, lane);

@@ -11,7 +11,7 @@ import { type Live, peek } from '@/store/live';
 import { toast } from '@/store/prompts';
 
 /** Queues a step. If the run cannot take it, it tells the user why and returns false. */
-function takeStep(cleaning: Cleaning, action: RunAction): boolean {
+export function takeStep(cleaning: Cleaning, action: RunAction): boolean {
   const reason = queue.takeStep(cleaning, peek(runSource(cleaning)).data ?? emptyRun(cleaning.id), action);
   if (reason) toast(t(`problem.${reason}`), 'danger');
   return !reason;

@@ -1,5 +1,6 @@
 import { endAuth } from '@/api/auth';
 import { requestDeletion } from '@/api/users';
+import { photoFiles } from '@/features/photos/files';
 import { releasePush } from '@/features/push/leaving';
 import { queue, queueKey } from '@/features/queue';
 import { countOf } from '@/features/queue/state';
@@ -11,6 +12,7 @@ async function leavePhone(userId: string): Promise<void> {
   await releasePush(userId);
   await endAuth();
   await queue.erase(queueKey(userId));
+  photoFiles.clearCache();
 }
 
 export async function signOut(): Promise<void> {

@@ -2,36 +2,31 @@ import { AuthRequest, exchangeCodeAsync, fetchDiscoveryAsync } from 'expo-auth-s
 import { CryptoDigestAlgorithm, digestStringAsync, randomUUID } from 'expo-crypto';
 import { withinPatience } from '@/api/firestore';
 import type { SocialSignIn } from '@/config/services';
-
-interface Provider extends Pick<SocialSignIn, 'name' | 'providerId'> {
-  issuer: string;
-  clientId: string;
-  redirectUri: string;
-}
+import type { SocialSettings } from '@/config/settings';
 
 /** OpenID Connect's code flow with PKCE, in the system browser. */
-export function createOpenIdSignIn({
-  name,
-  providerId,
-  issuer,
-  clientId,
-  redirectUri,
-}: Provider): SocialSignIn {
+export function createOpenIdSignIn(
+  { name, providerId, issuer, scopes, clients }: SocialSettings,
+  platform: keyof SocialSettings['clients'],
+): SocialSignIn {
+  const { clientId, redirectUri } = clients[platform];
   return {
     name,
     providerId,
     async requestIdToken() {
-      const discovery = await withinPatience(fetchDiscoveryAsync(issuer));
+      const discovery = await withinPatience(fetchDiscoveryAsync(issuer.replace(/\/$/, '')));
       const rawNonce = randomUUID();
       const nonce = await digestStringAsync(CryptoDigestAlgorithm.SHA256, rawNonce);
       const request = new AuthRequest({
         clientId,
         redirectUri,
-        scopes: ['openid', 'email', 'profile'],
+        scopes,
         extraParams: { nonce },
       });
 
-      const result = await request.promptAsync(discovery);
+      const result = await request.promptAsync(discovery, {
+        preferUniversalLinks: redirectUri.startsWith('https:'),
+      });
       if (result.type === 'error' && result.params.error !== 'access_denied')
         throw new Error('The provider refused the request');
       if (result.type !== 'success') return null;

@@ -4,9 +4,12 @@ import { userSource } from '@/api/users';
 import type { Stop } from '@/config/services';
 import { keepForOffline, keptPrefix } from '@/features/offline/kept';
 import { load, removeAll, save } from '@/features/offline/storage';
+import { captureKey, resumeCapture } from '@/features/photos/capture';
 import { queue, queueKey } from '@/features/queue';
+import { problemText } from '@/i18n/problems';
 import { onReconnect } from '@/store/connection';
 import { peek, resetLive, retain, useLiveStore } from '@/store/live';
+import { toast } from '@/store/prompts';
 import { queryClient } from '@/store/queryClient';
 import { type Member, memberSchema, useSession } from '@/store/session';
 
@@ -24,6 +27,8 @@ function showUser(user: User | null): void {
 async function enter(userId: string, remembered: Member | null): Promise<Stop> {
   const [stopKeeping] = await Promise.all([keepForOffline(userId), queue.open(queueKey(userId))]);
   if (remembered) useSession.setState({ stage: 'ready', member: remembered });
+
+  resumeCapture(userId).catch((error: unknown) => toast(problemText(error), 'danger'));
 
   const source = userSource(userId);
   const stops = [
@@ -55,7 +60,7 @@ export function watchSession(): Stop {
     if (current?.userId === userId) return;
     if (current) {
       current.leave();
-      await removeAll(MEMBER_KEY, keptPrefix(current.userId));
+      await removeAll(MEMBER_KEY, keptPrefix(current.userId), captureKey(current.userId));
     }
     useSession.setState({ stage: userId ? 'loading' : 'signedOut', member: null });
     current = userId ? { userId, leave: await enter(userId, remembered) } : null;

@@ -98,4 +98,9 @@ export const account = {
     stopped: 'Stopped',
     undo: 'Let them pick me again',
   },
+  update: {
+    title: 'Update Danjang',
+    body: 'This version is too old for the service. Anything that you have not sent stays on this phone, and is sent after the update.',
+    action: 'Open the store',
+  },
 };

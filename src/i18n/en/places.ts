@@ -54,7 +54,7 @@ export const places = {
     backup: 'Backup manager',
   },
   managers: {
-    search: 'Search by name or code',
+    search: 'Search by name',
     allAreas: 'All areas',
     searchEverywhere: 'Search all areas',
     none: 'No managers found',
@@ -67,6 +67,7 @@ export const places = {
       stopped: 'Has stopped working with you',
       own: 'One of your managers',
     },
+    searchHint: 'Name or #code',
   },
   feed: {
     url: 'Calendar feed URL',

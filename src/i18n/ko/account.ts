@@ -99,4 +99,9 @@ export const account: typeof english = {
     stopped: '중단함',
     undo: '다시 요청 받기',
   },
+  update: {
+    title: '업데이트가 필요해요',
+    body: '이 버전은 더 이상 사용할 수 없어요. 아직 보내지 못한 내용은 휴대폰에 남아 있다가 업데이트 후 전송돼요.',
+    action: '스토어 열기',
+  },
 };

@@ -55,7 +55,7 @@ export const places: typeof english = {
     backup: '백업 매니저',
   },
   managers: {
-    search: '이름 또는 코드로 검색',
+    search: '이름으로 검색',
     allAreas: '전체 지역',
     searchEverywhere: '전체 지역에서 찾기',
     none: '매니저를 찾지 못했어요',
@@ -67,6 +67,7 @@ export const places: typeof english = {
       stopped: '함께 일하기를 중단함',
       own: '내 매니저',
     },
+    searchHint: '이름 또는 #코드',
   },
   feed: {
     url: '캘린더 주소',
