@@ -54,9 +54,13 @@ export async function nextDeadline(db: Firestore, now: Instant): Promise<Instant
 /** Moves the clock forward, stopping at each deadline and each full hour, so that every job on the way runs at its own time. */
 export async function advanceClock({ functions, services }: Server, to: Instant): Promise<void> {
   if (to - devClock.now() > 31 * DAY) throw new Error('The clock moves at most 31 days at a time.');
-  for (let from = devClock.now(); from < to; from = devClock.now()) {
+  let from = devClock.now();
+  while (from < to) {
     const next = Math.min(to, await nextDeadline(services.db, from), (Math.floor(from / HOUR) + 1) * HOUR);
     setClockOffset(Math.max(clockOffset(), next - Date.now()));
+    // Read before the jobs run, so that a deadline that passes meanwhile is the next stop.
+    const reached = devClock.now();
     await runDueJobs(functions, from);
+    from = reached;
   }
 }

@@ -1,10 +1,7 @@
 import { expect } from '@playwright/test';
-import { PORTS } from '../../dev/addresses';
 import { answerTo, button, card, field, isAction, pickPhoto, tab, tap, text } from '../../dev/browser';
 import { drawRoom } from '../../dev/drawRoom';
-import { confirm, expectPhoto, test } from './fixtures';
-
-const SERVER = new RegExp(`:(${PORTS.auth}|${PORTS.firestore}|${PORTS.functions})/`);
+import { addPhoto, confirm, expectPhoto, onPhone, SERVER, test, tick, todaysCleaning } from './fixtures';
 
 /** As a phone held upright saves it: on its side, with an Exif tag that says so. */
 function sidewaysPhoto() {
@@ -13,26 +10,9 @@ function sidewaysPhoto() {
   return Buffer.concat([jpeg.subarray(0, 2), exif, jpeg.subarray(2)]);
 }
 
-async function todaysCleaning(world, place?) {
-  const cleaning = await world.addCleaning(place ?? (await world.addPlace()), '2026-09-03', 'accept');
-  world.setTime('2026-09-03 11:00');
-  return cleaning;
-}
-
-const onPhone = (page) => page.evaluate(() => JSON.stringify(localStorage));
-
 async function untilKept(manager) {
   for (const part of ['4821*', 'hall cupboard', 'Sort the recycling', 'Shampoo', 'runs/'])
     await expect.poll(() => onPhone(manager)).toContain(part);
-}
-
-async function addPhoto(manager, kind) {
-  await pickPhoto(manager, 'Add photo', drawRoom(kind));
-  await expect(text(manager, '1 of 20 photos')).toBeVisible();
-}
-
-async function tick(manager, ...names) {
-  for (const name of names) await manager.getByRole('checkbox', { name }).click();
 }
 
 test('acceptance check 5: Start needs a before photo, and then tells the host', async ({ world, phone }) => {
@@ -100,8 +80,8 @@ test('acceptance check 10: in airplane mode work shows "pending upload", and syn
 
   await world.control('switches', { storage: false });
   await Promise.all([answerTo(manager, 'uploadPhoto'), manager.context().setOffline(false)]);
-  await expect(text(manager, 'pending upload · 4')).toBeVisible();
-  expect(await world.read('runs', cleaning.id)).toBeUndefined();
+  await expect(text(manager, 'pending upload · 1')).toBeVisible();
+  expect((await world.read('cleanings', cleaning.id)).status).toBe('in_progress');
 
   await world.control('switches', { storage: true });
   await expect(text(manager, /pending upload/)).toBeHidden({ timeout: 60_000 });
@@ -132,12 +112,18 @@ test('a whole run survives no server, a restart and a lost reply, with nothing t
   await tick(manager, 'towels', 'fridge');
   await tap(manager, 'Note or not done: Sort the recycling');
   await field(manager, 'Note').fill('No bags left');
+  await tap(manager, 'Save');
+  await expect(text(manager, 'Choose Done or Not done.')).toBeVisible();
+  await manager.getByRole('radio', { name: 'Not done' }).click();
   await tap(manager, 'Save', 'Next', 'One more missing: Shampoo', 'Next');
   await addPhoto(manager, 'after');
   await tap(manager, 'Next', 'Finish');
   await expect(text(manager, 'pending upload · 11')).toBeVisible();
 
-  world.setTime('2026-09-03 19:00');
+  await manager.goto('/');
+  await expect(button(manager, /^Hongdae Loft/)).toContainText(/Done.*pending upload/);
+
+  world.setTime('2026-09-03 14:00');
   let finishes = 0;
   await manager.route('**/act', async (route) => {
     if (!route.request().postData().includes('"finish"') || finishes++ > 0) return route.continue();
@@ -157,10 +143,10 @@ test('a whole run survives no server, a restart and a lost reply, with nothing t
   await card(host, 'Photos').scrollIntoViewIfNeeded();
   for (const name of ['Before photo', 'After photo']) await expectPhoto(host, name, '320x240');
   expect((await world.read('runs', cleaning.id)).revision).toBe(11);
-  expect(await world.titlesTo(world.host)).toEqual(['Cleaning started', 'Cleaning finished']);
+  expect(await world.titlesTo(world.host)).toEqual(['Cleaning finished, with something to check']);
 });
 
-test('a run whose cleaning was cancelled meanwhile keeps its photos and becomes an outside cleaning', async ({
+test('a run whose cleaning was cancelled meanwhile is kept whole, can become the report, and counts once', async ({
   world,
   phone,
 }) => {
@@ -171,15 +157,25 @@ test('a run whose cleaning was cancelled meanwhile keeps its photos and becomes 
   await manager.goto(`/cleanings/${cleaning.id}/run`);
   await addPhoto(manager, 'before');
   await tap(manager, 'Start');
+  await tick(manager, 'bedding');
   await world.call(world.host, 'cancelCleaning', { cleaningId: cleaning.id });
 
   await manager.unroute(SERVER);
   await manager.goto('/');
   await tap(manager, /^Your work at Hongdae Loft was not recorded.*This cleaning was cancelled/);
-  await expectPhoto(manager, 'Photo', '320x240');
+  await expect(text(manager, '1 of 6 items done')).toBeVisible();
   await expect.poll(() => onPhone(manager)).not.toContain('4821*');
   await tap(manager, 'Add outside cleaning', 'Save');
-  await expect(text(manager, 'Work not recorded')).toBeVisible();
+  await expect(text(manager, 'Your work at Hongdae Loft is in your earnings')).toBeVisible();
+  await expect(button(manager, 'Add outside cleaning')).toBeHidden();
+  await tap(manager, 'Send to the host');
+
+  const host = await phone(world.host);
+  await tap(host, 'See the work', 'Take as report');
+  await confirm(host, 'Take as report');
+  await card(host, 'Photos').scrollIntoViewIfNeeded();
+  await expectPhoto(host, 'Before photo', '320x240');
+  await expect(text(manager, 'The host took your work at Hongdae Loft as the report')).toBeVisible();
   await tap(manager, 'Back');
   await tab(manager, 'Earnings').click();
   await expect(card(manager, 'Monthly total')).toContainText('₩40,000');
@@ -236,10 +232,12 @@ test("what a host enters in a place's tabs is what its manager sees on site", as
   await save(`accommodations/${place}/checklist`, 'Balcony');
 
   await tab(host, 'Manual').click();
-  await field(host, 'Manual').fill('<img src=x onerror=alert(1)>\n\nMind the <b>step</b>\n\n');
+  await field(host, 'Manual').fill(
+    '<img src=x onerror=alert(1)>\n\nMind the <b>step</b> 10~20분, 2~3장 #302*5678*\n\n',
+  );
   await tap(host, 'Bold');
   await expect(card(host, 'Preview')).toContainText('Mind the <b>step</b>');
-  await save('manuals', '**text**');
+  await save('manuals', '4:1');
 
   await tab(host, 'Supplies').click();
   await tap(host, 'Add supply');
@@ -266,6 +264,6 @@ test("what a host enters in a place's tabs is what its manager sees on site", as
   await expect(card(manager, 'Coffee pods')).toContainText('Should have 1');
   await tap(manager, 'Place info');
   await expect(manager.getByRole('dialog')).toContainText(
-    /0077#.*<img src=x onerror=alert\(1\)>.*Mind the <b>step<\/b>/s,
+    /0077#.*<img src=x onerror=alert\(1\)>.*Mind the <b>step<\/b> 10~20분, 2~3장 #302\*5678\*/s,
   );
 });

@@ -3,8 +3,9 @@ import { expect, test as base } from '@playwright/test';
 import { createFunctions } from '@server/createFunctions';
 import { read } from '@server/data/collections';
 import { addPerson, addPlace, answer, callAs, describePlace } from '../../dev/actors';
-import { PROJECT_ID, urlOf } from '../../dev/addresses';
-import { answerTo, field, hideTray, PHONE, signIn, tap } from '../../dev/browser';
+import { PORTS, PROJECT_ID, urlOf } from '../../dev/addresses';
+import { answerTo, field, hideTray, PHONE, pickPhoto, signIn, tap, text } from '../../dev/browser';
+import { drawRoom } from '../../dev/drawRoom';
 import { detailsOf } from '../../dev/seed';
 import { emptyProject } from '../../dev/services';
 import { setClockOffset } from '../../dev/standIns/clock';
@@ -23,10 +24,15 @@ async function control(path, fields) {
   expect(response.status).toBe(200);
 }
 
+async function pushesTo({ id }) {
+  const pushes = await (await fetch(`${urlOf('standIns')}/pushes`)).json();
+  return pushes.filter(({ data }) => data.userId === id);
+}
+
 /** An empty database on 1 September 2026 at 09:00, then a host and two managers. */
 async function createWorld() {
   await emptyProject(PROJECT_ID);
-  await control('switches', { notifications: true, storage: true });
+  await control('switches', { notifications: true, storage: true, gateway: true });
   const setTime = (time) => setClockOffset(seoul(time) - Date.now());
   setTime('2026-09-01 09:00');
 
@@ -56,7 +62,7 @@ async function createWorld() {
       return id;
     },
 
-    async addCleaning(accommodationId, date, given?) {
+    async addCleaning(accommodationId, date, given?, fields = {}) {
       const input = {
         id: randomUUID(),
         accommodationId,
@@ -64,6 +70,7 @@ async function createWorld() {
         windowStart: '11:00',
         windowEnd: '15:00',
         note: '',
+        ...fields,
       };
       await callAs(backend, host.id, 'addCleaning', input);
       const cleaning = await read(services.db, 'cleanings', input.id);
@@ -71,10 +78,8 @@ async function createWorld() {
       return cleaning;
     },
 
-    async titlesTo({ id }) {
-      const pushes = await (await fetch(`${urlOf('standIns')}/pushes`)).json();
-      return pushes.filter(({ data }) => data.userId === id).map(({ title }) => title);
-    },
+    pushesTo,
+    titlesTo: async (person) => (await pushesTo(person)).map(({ title }) => title),
   };
 }
 
@@ -118,6 +123,25 @@ export async function choose(page, scope, label, search) {
 }
 
 export const confirm = (page, action) => tap(page.getByRole('dialog'), action);
+
+export const SERVER = new RegExp(`:(${PORTS.auth}|${PORTS.firestore}|${PORTS.functions})/`);
+
+export const onPhone = (page) => page.evaluate(() => JSON.stringify(localStorage));
+
+export async function todaysCleaning(world, place?) {
+  const cleaning = await world.addCleaning(place ?? (await world.addPlace()), '2026-09-03', 'accept');
+  world.setTime('2026-09-03 11:00');
+  return cleaning;
+}
+
+export async function addPhoto(manager, kind) {
+  await pickPhoto(manager, 'Add photo', drawRoom(kind));
+  await expect(text(manager, '1 of 20 photos')).toBeVisible();
+}
+
+export async function tick(manager, ...names) {
+  for (const name of names) await manager.getByRole('checkbox', { name }).click();
+}
 
 /** Waits until a photo has really been drawn, at this size in pixels. */
 export async function expectPhoto(page, name, size) {

@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 import { urlOf } from '../../dev/addresses';
-import { button, card, field, signIn, tab, tap, text } from '../../dev/browser';
+import { button, card, signIn, tab, tap } from '../../dev/browser';
 import { calendarUrl } from '../../dev/standIns/calendars';
 import { test } from './fixtures';
 
@@ -37,6 +37,7 @@ test('a reminder goes from 18:00 to the manager tapping it, and the host sees "O
   await host.getByRole('switch', { name: 'Day-before reminder' }).click();
   await expect.poll(async () => (await world.read('users', world.host.id)).notify.day_before).toBe(false);
   await tab(host, 'Home').click();
+  await expect(button(host, /^Reminders are muted/)).toBeVisible();
   await tap(host, /^Hongdae Loft/);
   const reminder = card(host, 'Day before: Park Jisoo');
   await expect(reminder).toContainText(/Tue, Sep 1 18:00.*Scheduled/);
@@ -62,28 +63,28 @@ test('with notifications denied, Home says so and the inbox still gets the remin
   await expect(button(manager, /^Notifications are off/)).toBeVisible();
 
   await world.advanceTo('2026-09-01 18:00');
-  await tap(manager, 'Inbox, 2 unread', /^Cleaning tomorrow.*Please accept or decline/, 'Accept');
+  await tap(manager, 'Inbox, 2 unread', /^Your answer is needed.*Please accept or decline/, 'Accept');
   await expect(card(manager, 'Summary')).toContainText('Accepted');
   await expect(card(manager, 'Day before: Kim Minji')).toContainText('No device');
   expect(await world.titlesTo(world.manager)).toEqual([]);
 });
 
-test('when a stay vanishes after its guest arrived, the notice offers a cleaning', async ({
+test('when a stay vanishes after its guest arrived, Home asks until a cleaning is added', async ({
   world,
   phone,
   page: devPage,
 }) => {
   await world.control('calendars/arrived', { checkIn: '2026-08-31', checkOut: '2026-09-04' });
   const id = await world.addPlace();
-  await world.db.doc(`feeds/${id}`).set({ id, url: calendarUrl('arrived') });
+  await world.call(world.host, 'syncNow', { accommodationId: id, url: calendarUrl('arrived') });
   await devPage.goto(urlOf('standIns'));
-  await tap(devPage, 'Sync all feeds now');
   await tap(devPage.locator('[action$=arrived]'), 'Remove');
   await tap(devPage, 'Sync all feeds now');
 
   const host = await phone(world.host);
-  await tap(host, /^Inbox/);
-  await expect(text(host, /The guest had already arrived/)).toBeVisible();
-  await tap(host, 'Add cleaning');
-  await expect(field(host, 'Date')).toHaveValue('2026-09-04');
+  const question = card(host, 'A stay ended early: Hongdae Loft');
+  await tap(question, 'Add cleaning');
+  await tap(host, 'Save');
+  await expect(button(host, /^Hongdae Loft/)).toContainText('Today');
+  await expect(question).toBeHidden();
 });

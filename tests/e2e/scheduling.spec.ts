@@ -41,7 +41,7 @@ test('acceptance check 1: linking a calendar makes a requested cleaning', async 
   await tap(card(manager, 'Request: Hongdae Loft, Thu, Sep 3'), 'Accept');
   await expect(button(host, /^Hongdae Loft/)).toContainText('Accepted');
   await tab(manager, 'Calendar').click();
-  await tap(manager, 'Thu, Sep 3, has cleanings');
+  await tap(manager, 'Thu, Sep 3, 1 cleaning');
   await expect(button(manager, /^Hongdae Loft/)).toContainText('Han Bora');
 });
 
@@ -81,6 +81,7 @@ test('acceptance check 3: a decline passes the request to the backup', async ({ 
   const [manager, backup] = [await phone(world.manager), await phone(world.backup)];
   await expect(text(backup, 'No cleanings yet')).toBeVisible();
   await tap(manager, 'Decline');
+  await confirm(manager, 'Decline');
   await expect(card(backup, 'Request: Hongdae Loft, Thu, Sep 3')).toContainText('Requested');
   await expect.poll(() => world.titlesTo(world.backup)).toEqual(['Cleaning request']);
   await expect(text(manager, 'No cleanings yet')).toBeVisible();
@@ -92,13 +93,14 @@ test('acceptance check 4: when the backup declines too, Host Home counts one', a
   for (const date of ['2026-09-06', '2026-09-09']) await world.addCleaning(place, date);
   const [host, backup] = [await phone(world.host), await phone(world.backup)];
   await tap(backup, 'Decline');
-  await tap(host, '1 unassigned cleaning', /^Hongdae Loft.*Unassigned/);
+  await confirm(backup, 'Decline');
+  await tap(host, '1 unassigned cleaning', /^Needs a manager.*Hongdae Loft/);
   await expect.poll(() => world.titlesTo(world.host)).toEqual(['Cleaning needs a manager']);
 
   await tap(host, 'Reassign');
   await field(host, 'Search by name').fill(' lee');
   await expect(card(host, 'Park Jisoo')).toBeHidden();
-  await tab(host, 'All areas').click();
+  await expect(card(host, 'Lee Hyunwoo')).toContainText('Declined this cleaning');
   await tap(card(host, 'Lee Hyunwoo'), 'Choose');
   await expect(card(host, 'Summary')).toContainText(/Lee Hyunwoo.*Requested/);
 });
@@ -114,8 +116,10 @@ test('acceptance check 8: a booking that leaves the feed cancels its cleaning', 
   await tap(host, 'Link a calendar');
   await syncLink(host, calendarUrl('mistyped'));
   await expect(text(host, 'The platform rejected the link. Copy it again from there.')).toBeVisible();
-  await tap(host, 'Back', /^Calendar sync failed: Hongdae Loft/);
-  await syncLink(host, calendarUrl('gone'));
+  await field(host, 'Calendar feed URL').fill(calendarUrl('gone'));
+  await expect(text(host, 'Next checkouts: Fri, Sep 4')).toBeVisible();
+  expect((await world.db.collection('feeds').get()).size).toBe(0);
+  await tap(host, 'Sync now');
   await expect(text(host, /^Last synced/)).toBeVisible();
   await tap(host, 'Back');
   await expect(button(host, /^Hongdae Loft/)).toContainText('Requested');
@@ -123,6 +127,7 @@ test('acceptance check 8: a booking that leaves the feed cancels its cleaning', 
   await devPage.goto(urlOf('standIns'));
   await tap(devPage.locator('[action$=gone]'), 'Remove');
   await tap(devPage, 'Sync all feeds now');
+  await tap(host, 'Show 1 cancelled');
   await expect(button(host, /^Hongdae Loft/)).toContainText('Cancelled');
 });
 
@@ -166,8 +171,8 @@ test('archiving and unlinking cancel after a confirmation, and restoring brings 
   await tap(host, /^Archived/);
   await tap(request, /^Hongdae Loft/);
 
-  await tap(host, 'Unlink calendar');
-  await confirm(host, 'Unlink calendar');
+  await tap(host, 'Remove');
+  await confirm(host, 'Remove');
   await expect(card(manager, 'Summary')).toContainText('The calendar was unlinked.');
   await expect(field(host, 'Calendar feed URL')).toHaveValue('');
 });

@@ -2,6 +2,7 @@ import { AxeBuilder } from '@axe-core/playwright';
 import { expect } from '@playwright/test';
 import { finishRun, startRun } from '../../dev/actors';
 import { button, tab, tap, text } from '../../dev/browser';
+import { calendarUrl } from '../../dev/standIns/calendars';
 import { test } from './fixtures';
 
 const LONG_NAME = '연남동 경의선숲길 앞 복층 루프탑 게스트하우스 별관 302호';
@@ -15,6 +16,12 @@ async function furnish(world) {
   const running = await world.addCleaning(place, '2026-09-01', 'accept');
   await startRun(world, running);
   const requested = await world.addCleaning(place, '2026-09-02');
+  const late = await world.addCleaning(place, '2026-09-01', 'accept', {
+    windowStart: '15:00',
+    windowEnd: '19:00',
+  });
+  await world.control('calendars/screens', { checkIn: '2026-09-01', checkOut: '2026-09-05' });
+  await world.call(world.host, 'syncNow', { accommodationId: place, url: calendarUrl('screens') });
   await world.advanceTo('2026-09-01 18:00');
   const detail = `cleanings/${requested.id}`;
   return {
@@ -24,11 +31,23 @@ async function furnish(world) {
       detail,
       `cleanings/${done.id}/report`,
       'cleanings/new',
+      `cleanings/${late.id}`,
+      'payments',
+      'places/edit?edit=all',
       'places',
       `places/${place}`,
       'chats',
     ],
-    manager: ['', detail, `cleanings/${running.id}/run`, `chats/${place}`, 'earnings', 'jobs', 'settings'],
+    manager: [
+      '',
+      detail,
+      `cleanings/${running.id}/run`,
+      `chats/${place}`,
+      `cleanings/${late.id}`,
+      'earnings',
+      'jobs',
+      'settings',
+    ],
   };
 }
 
@@ -62,6 +81,7 @@ for (const [locale, colorScheme] of [
       for (const path of paths[role]) {
         await page.goto(`/${path}`);
         expect.soft(await faultsOn(page), `${role} /${path}`).toEqual([]);
+        await page.screenshot({ path: test.info().outputPath(`${role}-${paths[role].indexOf(path)}.png`) });
       }
     }
   });
@@ -71,10 +91,18 @@ test('a screen that crashes shows a way back', async ({ world, phone }) => {
   const cleaning = await world.addCleaning(await world.addPlace(), '2026-09-01', 'accept');
   await startRun(world, cleaning);
   await finishRun(world, cleaning);
-  await world.db.doc(`runs/${cleaning.id}`).update({ checklist: null });
-
   const host = await phone(world.host);
-  await tap(host, /^Hongdae Loft/, 'Report');
+  await tap(host, /^Hongdae Loft/);
+  // The report is the first screen here to draw a checklist.
+  await host.evaluate(() => {
+    const { map } = Array.prototype;
+    Object.assign(Array.prototype, {
+      map(...given) {
+        return this[0]?.zone ? null.fail : map.apply(this, given);
+      },
+    });
+  });
+  await tap(host, 'Report');
   await expect(text(host, 'This screen ran into a problem')).toBeVisible();
   await tap(host, 'Go back');
   await expect(button(host, 'Report')).toBeVisible();

@@ -89,15 +89,14 @@ test("acceptance check 12: a photo in a cleaning's thread reaches the other part
 }) => {
   await world.addCleaning(await world.addPlace(), '2026-09-03', 'accept');
   const [host, manager] = [await phone(world.host), await phone(world.manager)];
-  await tab(host, 'Chat').click();
-  await tap(card(host, 'Hongdae Loft'), /^Cleaning on Thu, Sep 3/);
-  await tap(manager, /^Hongdae Loft/, 'Chat');
+  for (const page of [host, manager]) await tap(page, /^Hongdae Loft/, 'Chat');
 
   // The three seconds that it may take are measured by `npm run bench`.
   await pickPhoto(manager, 'Choose from library', drawRoom('before'));
   await expectPhoto(host, 'Photo', '320x240');
   await field(host, 'Message').fill('Thanks! <b>수고하셨어요</b>');
-  await tap(host, 'Send', 'Back');
+  await tap(host, 'Send', 'Back', 'Back');
+  await tab(host, 'Chat').click();
   await expect(text(manager, 'Thanks! <b>수고하셨어요</b>')).toBeVisible();
   await expect(button(card(host, 'Hongdae Loft'), /^Cleaning on/)).toContainText('Thanks!');
 });
@@ -122,7 +121,8 @@ test('an unsent message shows "not sent", survives a restart and a lost reply, a
   await expect(text(manager, 'not sent')).toBeHidden();
   await manager.unrouteAll({ behavior: 'wait' });
   await manager.reload();
-  await expect.poll(() => manager.evaluate(() => JSON.stringify(localStorage))).not.toContain('boiler');
+  const queue = () => manager.evaluate((id) => localStorage[`danjang/v1/${id}/queue`], world.manager.id);
+  await expect.poll(queue).not.toContain('boiler');
   await expect(text(manager, 'The boiler is off')).toHaveCount(1);
   expect((await world.db.collection(`threads/${place}/messages`).get()).size).toBe(1);
 });

@@ -26,7 +26,8 @@ async function setUp() {
         sentAt: serverTimestamp(),
         ...fields,
       });
-    for (const _repeat of [1, 2]) await world.functions.onMessageSent.run({ params: { threadId: to, id } });
+    for (let times = 0; times < 2; times++)
+      await world.functions.onMessageSent.run({ params: { threadId: to, id } });
   }
 
   async function readBy(userId, from = threadId) {

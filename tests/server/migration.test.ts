@@ -4,14 +4,13 @@ import { expect, onTestFinished, test } from 'vitest';
 import { manualOf } from '@domain/manual';
 import { parseStored, read, readAll, table } from '@server/data/collections';
 import { isMigrated } from '@server/data/format';
-import { migrate } from '@server/migration/migrate';
 import { manualFromMarkdown } from '@server/migration/places';
 import { callAs } from '../../dev/actors';
 import { runJob } from '../../dev/jobs';
 import { freshProject } from '../../dev/services';
 import { createBackend } from '../../dev/standIns';
 import { clientsOf, isAllowed } from '../support/clients';
-import { formatOne, formatOneDocuments, loadFormatOne } from '../support/formatOne';
+import { formatOne, formatOneDocuments, loadFormatOne, runMigration } from '../support/formatOne';
 import { indexUsage } from '../support/indexes';
 import { seoul } from '../support/schedule';
 import { dump, refusalOf } from '../support/world';
@@ -47,9 +46,7 @@ async function setUp() {
       await once(child, 'close');
       return output;
     },
-    async migrate() {
-      for await (const _line of migrate(db, backend.services.clock));
-    },
+    migrate: () => runMigration(backend.services),
   };
 }
 

@@ -212,7 +212,8 @@ test.each([
       world.titlesTo(world.host).filter((title) => title === 'A place may be clean already'),
     ).toHaveLength(1);
 
-    for (const _twice of [1, 2]) await world.call(world.host, 'judgeRun', { offerId: 'work', take: true });
+    for (let times = 0; times < 2; times++)
+      await world.call(world.host, 'judgeRun', { offerId: 'work', take: true });
     const cleanings = await world.cleanings();
     expect(cleanings).toMatchObject(statuses.map((status) => ({ status, managerId: world.manager })));
     expect(await world.read('runs', cleanings[0].id)).toMatchObject({ shortages: run.shortages });

@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import Provider from 'oidc-provider';
+import { Provider } from 'oidc-provider';
 import { expect, test, vi } from 'vitest';
 import { createOpenIdSignIn } from '@/features/session/openId';
 import { serve } from '../support/http';
@@ -47,7 +47,7 @@ vi.mock('expo-web-browser', () => ({
   },
 }));
 vi.mock('expo-modules-core', () => ({ Platform: { OS: 'ios' }, CodedError: Error }));
-vi.mock('expo', () => ({ Platform: { OS: 'ios' }, CodedError: Error }));
+vi.mock('expo-application', () => ({}));
 vi.mock('react-native', () => ({ Platform: { OS: 'ios' } }));
 vi.mock('expo-linking', () => ({}));
 vi.mock('expo-constants', () => ({ default: {} }));

@@ -1,15 +1,11 @@
 import { createHash } from 'node:crypto';
 import { FieldPath } from 'firebase-admin/firestore';
 import { type Device, MAX_DEVICES, type User } from '@domain/account';
-import { PHRASES } from '@domain/notices/phrases';
 import { Refusal } from '@domain/refusal';
-import { spend } from '../accounts/quotas';
 import type { Handler } from '../callable';
-import { read, readable, readVersioned, table } from '../data/collections';
+import { readable, readVersioned, table } from '../data/collections';
 import { retryLostRaces } from '../data/races';
 import type { Services } from '../services';
-import { createCourier } from './courier';
-import { readOutage } from './outage';
 
 export const deviceId = (token: string): string =>
   createHash('sha256').update(token).digest('hex').slice(0, 16);
@@ -60,20 +56,3 @@ export const releasePushToken: Handler<'releasePushToken'> = (work, caller, { to
 /** For a phone that signed out while offline. Knowing the token is its proof, and the answer tells nothing. */
 export const forgetDevice: Handler<'forgetDevice'> = (work, _caller, { userId, token }) =>
   dropDevice(work, userId, token);
-
-export const sendTestPush: Handler<'sendTestPush'> = async (
-  work,
-  { id: userId, roles: [role = 'host'] },
-  { token },
-) => {
-  const device = (await read(work.db, 'users', userId))?.devices[deviceId(token)];
-  if (!device) return 'dead_token';
-  await spend(work, userId, 'testPushes');
-  const say = PHRASES[device.language];
-  const data = { userId, role, device, collapseKey: 'test', expiresAt: null, loudness: 'normal' } as const;
-  return createCourier(work, (await readOutage(work.db)) !== undefined).send(
-    userId,
-    { title: say.titles.test, body: say.test },
-    data,
-  );
-};

@@ -9,22 +9,22 @@ const MARGIN = 160;
 const GATHERING = 50;
 
 export function useReveal(
-  scroller: RefObject<ScrollView | null>,
-  content: RefObject<View | null>,
+  scrollerRef: RefObject<ScrollView | null>,
+  contentRef: RefObject<View | null>,
 ): (view: View) => void {
   const tops = useRef<number[]>([]);
   return useCallback(
     (view) => {
-      if (!content.current) return;
-      view.measureLayout(content.current, (_left, top) => {
+      if (!contentRef.current) return;
+      view.measureLayout(contentRef.current, (_left, top) => {
         if (tops.current.push(top) === 1)
           setTimeout(
             () =>
-              scroller.current?.scrollTo({ y: Math.max(0, Math.min(...tops.current.splice(0)) - MARGIN) }),
+              scrollerRef.current?.scrollTo({ y: Math.max(0, Math.min(...tops.current.splice(0)) - MARGIN) }),
             GATHERING,
           );
       });
     },
-    [scroller, content],
+    [scrollerRef, contentRef],
   );
 }
