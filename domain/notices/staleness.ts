@@ -76,7 +76,8 @@ export function overtakenBy(
   cleaning: Cleaning,
 ): SkipReason | null {
   const stale = staleReason(recipient, then, cleaning, -Infinity);
-  if (stale || !isReminder(recipient.kind)) return stale;
+  const namesWhoHasIt = isReminder(recipient.kind) || recipient.kind === 'short_notice';
+  if (stale || !namesWhoHasIt) return stale;
   if (then.status !== 'accepted' && cleaning.status === 'accepted') return 'answered';
   return then.managerId === cleaning.managerId && hasSameWindow(cleaning, then) ? null : 'superseded';
 }

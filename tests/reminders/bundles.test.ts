@@ -1,4 +1,7 @@
 import { describe, expect, test } from 'vitest';
+import { deliver } from '@server/notices/deliver';
+import { dueOf } from '@server/notices/rounds';
+import { recordReminders } from '@server/notices/ticks';
 import { addDays, timeOf } from '@domain/time';
 import { addPlace, finishRun, photograph, startRun, takeSteps } from '../../dev/actors';
 import { newStay } from '../../dev/standIns/calendars';
@@ -155,4 +158,26 @@ test('a host for whom she has never accepted causes a manager five pushes a day,
 
   await world.cancel(await world.answer(cleaning, 'accept'));
   expect(world.titlesTo(world.manager).at(-1)).toBe('Cleaning cancelled');
+});
+
+test('entries that a very large tick cannot keep in memory are read again, and still make one push a person', async () => {
+  const world = await createWorld();
+  const cleanings = [await world.accepted('2027-03-02'), await world.accepted('2027-03-02')];
+  world.pushes.length = 0;
+  world.setTime('2027-03-01 18:00');
+  const dues = [];
+  await recordReminders(world.services, async (page) =>
+    dues.push(...page.map((stored) => dueOf(stored, world.now(), false))),
+  );
+  await deliver(world.services, dues, { lease: { keep: async () => true }, isOut: false, endsAt: Infinity });
+  await world.run('sweepOutbox', '2027-03-01 18:05');
+  for (const person of [world.host, world.manager])
+    expect(world.titlesTo(person)).toEqual([`${cleanings.length} cleanings tomorrow`]);
+});
+
+test('a short-notice row stops saying that nobody has answered once somebody has', async () => {
+  const world = await createWorld();
+  await world.accepted('2027-03-01');
+  const rows = await world.inboxOf(world.host);
+  expect(rows.find(({ kind }) => kind === 'short_notice').overtaken).toBe('answered');
 });

@@ -3,7 +3,7 @@ import { OPEN_FOR, type ReadMark, readMarkId } from '@domain/chat';
 import { present } from '@domain/lists';
 import { afterSkip, afterWithholding } from '@domain/notices/attempts';
 import { type Item, itemOf } from '@domain/notices/item';
-import type { SkipReason } from '@domain/notices/kinds';
+import { isReminder, type SkipReason } from '@domain/notices/kinds';
 import { switchFor } from '@domain/notices/loudness';
 import type { Delivery } from '@domain/notices/outbox';
 import { staleReason } from '@domain/notices/staleness';
@@ -96,5 +96,13 @@ export async function check({ db, clock }: Services, { userIds, entries }: Round
       else checked.items.push(item);
     }
   }
-  return checked;
+
+  // When the morning's mention comes as late as a reminder, the reminder speaks for its cleaning.
+  const keyOf = ({ delivery, subject }: Item): string => `${delivery.userId} ${cleaningIn(subject)?.id}`;
+  const reminded = new Set(checked.items.filter(({ delivery }) => isReminder(delivery.kind)).map(keyOf));
+  for (const { delivery } of checked.items.filter(
+    (item) => item.delivery.encore && reminded.has(keyOf(item)),
+  ))
+    checked.outcomes.set(delivery, afterSkip(delivery, 'superseded', now));
+  return { ...checked, items: checked.items.filter(({ delivery }) => !checked.outcomes.has(delivery)) };
 }

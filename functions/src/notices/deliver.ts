@@ -7,16 +7,15 @@ import { wordBundle } from '@domain/notices/bundleWording';
 import type { Item } from '@domain/notices/item';
 import { isReminder } from '@domain/notices/kinds';
 import { encoreTime } from '@domain/notices/loudness';
-import { isUnreached, type OutboxEntry } from '@domain/notices/outbox';
+import { isUnreached } from '@domain/notices/outbox';
 import type { Instant } from '@domain/time';
-import type { Versioned } from '../data/collections';
 import type { Services, Work } from '../services';
 import { check, type Checked, type Outcomes } from './check';
 import { type Courier, createCourier } from './courier';
 import { GATEWAY_TIMEOUT } from './gateway';
 import type { Lease } from './lease';
 import { readOutage } from './outage';
-import { planLanes, type Round } from './rounds';
+import { type Due, dueOf, loadRound, planLanes, type Round } from './rounds';
 import { settle } from './settle';
 import { overAllowance } from './strangers';
 
@@ -93,16 +92,16 @@ interface Pass {
 /** Checks, bundles and sends what is due in entries that no other worker will touch, and records each outcome. What it does not get to stays due. */
 export async function deliver(
   services: Services,
-  entries: Versioned<OutboxEntry>[],
+  dues: Due[],
   { lease, isOut, endsAt }: Pass,
 ): Promise<void> {
   const courier = createCourier(services, isOut);
   await pMap(
-    planLanes(entries, services.clock.now()),
+    planLanes(dues),
     async (rounds) => {
       for (const round of rounds) {
         if (services.clock.now() > endsAt || courier.isOut() !== isOut) return;
-        await deliverRound(services, round, courier, lease);
+        await deliverRound(services, await loadRound(services.db, round), courier, lease);
       }
     },
     { concurrency: LANES_AT_ONCE, stopOnError: false },
@@ -115,7 +114,8 @@ async function deliverOwn({ outgoing, ...services }: Work): Promise<void> {
   if (entries.length === 0) return;
   const endsAt = entries.reduce((least, { value }) => Math.min(least, value.dueAt ?? 0), Infinity);
   const lease = { keep: async (): Promise<boolean> => hasTime(endsAt) };
-  await deliver(services, entries, { lease, endsAt, isOut: (await readOutage(services.db)) !== undefined });
+  const dues = entries.map((stored) => dueOf(stored, services.clock.now()));
+  await deliver(services, dues, { lease, endsAt, isOut: (await readOutage(services.db)) !== undefined });
 }
 
 /** Runs a piece of work, then pushes its notices, one push a person. Its changes are saved by then, so a fault in pushing is left to the sweep. */

@@ -7,16 +7,19 @@ import type { Services } from '../services';
 import { deliver } from './deliver';
 import { takeSweepLease } from './lease';
 import { reopenGateway } from './outage';
+import { type Due, dueOf } from './rounds';
 import { recordReminders } from './ticks';
 
 /** After this a sweep makes way for the next, which takes in what has fallen due meanwhile. */
 const LONGEST_PASS = 3 * MINUTE;
 
+/** How many entries a sweep keeps whole, at about 4 KB each. */
+const MOST_HELD = 10_000;
+
 export const dueBy = (db: Firestore, at: Instant): Query<OutboxEntry> =>
   table(db, 'outbox').where('shard', 'in', SHARDS).where('dueAt', '<=', at);
 
-const isRoutine = ({ value }: Versioned<OutboxEntry>): boolean =>
-  Object.values(value.deliveries).some(({ kind }) => isReminder(kind));
+const isRoutine = ({ to }: Due): boolean => to.some(({ kind }) => isReminder(kind));
 
 /** Records the reminders that are due, then sends them with the retries and whatever a dead worker left. */
 export async function sweep(services: Services): Promise<void> {
@@ -26,9 +29,10 @@ export async function sweep(services: Services): Promise<void> {
 
   try {
     const isOpen = await reopenGateway(services);
-    const due = new Map<string, Versioned<OutboxEntry>>();
+    const due = new Map<string, Due>();
     const take = (entries: Versioned<OutboxEntry>[]): Promise<boolean> => {
-      for (const { value, version } of entries) due.set(value.id, { value, version });
+      for (const { value, version } of entries)
+        due.set(value.id, dueOf({ value, version }, clock.now(), due.size < MOST_HELD));
       return lease.keep();
     };
 
