@@ -21,16 +21,21 @@ supervise(async () => {
     if (code !== 0) failed.push(tool);
   }
 
-  if (chosen.includes('e2e')) chromiumPath();
-  if (chosen.some((suite) => suite !== 'unit' && suite !== 'native')) await startStack();
+  async function inNode() {
+    if (!name) await run('vitest', 'run');
+    else if (VITEST.includes(name)) await run('vitest', 'run', `tests/${name}/`);
+    if (chosen.includes('native')) await run('jest', '--config', 'tests/native/jest.config.js');
+  }
 
-  if (!name) await run('vitest', 'run');
-  else if (VITEST.includes(name)) await run('vitest', 'run', `tests/${name}/`);
-  if (chosen.includes('native')) await run('jest', '--config', 'tests/native/jest.config.js');
-  if (chosen.includes('e2e')) {
+  async function inBrowser() {
     await Promise.all([serveWebBuild(), warmCallables()]);
     await run('playwright', 'test', '--config', 'tests/e2e');
   }
+
+  if (chosen.includes('e2e')) chromiumPath();
+  if (chosen.some((suite) => suite !== 'unit' && suite !== 'native')) await startStack();
+  // The browser tests leave half of two cores idle. The others use emulator projects and clocks of their own.
+  await Promise.all([inNode(), chosen.includes('e2e') && inBrowser()]);
 
   if (chosen.includes('unit') && !process.env.TEST_S3_BUCKET_URL) {
     console.log('Skipped the media store contract on an S3 server, because TEST_S3_BUCKET_URL is not set.');

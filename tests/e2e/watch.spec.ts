@@ -86,7 +86,7 @@ test('accepted and never started, the manager is asked, the host alerted, and on
   await tap(manager, /^Inbox/, /^Do not go/);
   await expect(text(manager, /Another manager has accepted it. You do not need to go.$/)).toBeVisible();
   await tap(host, /^Hongdae Loft/);
-  await expect(card(host, 'Latest change: Earlier manager')).toContainText('Opened');
+  await expect(card(host, 'Latest change: Another manager')).toContainText('Opened');
 });
 
 test('a manager who is ill at 07:00 says so, and at 08:00 the host does not read "Confirmed"', async ({

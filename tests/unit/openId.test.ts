@@ -49,6 +49,7 @@ vi.mock('expo-web-browser', () => ({
 vi.mock('expo-modules-core', () => ({ Platform: { OS: 'ios' }, CodedError: Error }));
 vi.mock('expo-application', () => ({}));
 vi.mock('react-native', () => ({ Platform: { OS: 'ios' } }));
+vi.stubGlobal('__DEV__', false);
 vi.mock('expo-linking', () => ({}));
 vi.mock('expo-constants', () => ({ default: {} }));
 

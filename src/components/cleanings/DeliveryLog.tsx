@@ -78,7 +78,7 @@ function Part({ cleaning, title, statuses }: Props): ReactElement | null {
       </Text>
       {[...statuses].map(([userId, status]) => {
         const name =
-          names.get(userId) ?? t(names.has(userId) ? 'common.deletedUser' : 'reminders.earlierManager');
+          names.get(userId) ?? t(names.has(userId) ? 'common.deletedUser' : 'reminders.otherManager');
         return (
           <Row key={userId} role="group" aria-label={`${title}: ${name}`}>
             <Column gap="none" fill>

@@ -149,7 +149,7 @@ export const schedule = {
     request: 'Latest request',
     change: 'Latest change',
     cancellation: 'Cancellation',
-    earlierManager: 'Earlier manager',
+    otherManager: 'Another manager',
   },
   inbox: {
     title: 'Inbox',

@@ -151,7 +151,7 @@ export const schedule: typeof english = {
     request: '최근 요청',
     change: '최근 변경',
     cancellation: '취소 알림',
-    earlierManager: '이전 매니저',
+    otherManager: '다른 매니저',
   },
   inbox: {
     title: '알림함',

@@ -17,7 +17,7 @@ import { Segments } from '@/components/ui/Segments';
 import { useAction } from '@/hooks/useAction';
 import { useLive } from '@/hooks/useLive';
 import { t } from '@/i18n';
-import { regionText, won } from '@/i18n/format';
+import { regionText } from '@/i18n/format';
 import type { ScreenProps } from '@/navigation/routes';
 import { confirm } from '@/store/prompts';
 
@@ -100,7 +100,7 @@ export function PlaceScreen({ route, navigation }: ScreenProps<'Place'>): ReactE
   return (
     <Screen
       title={place?.name ?? t('common.accommodation')}
-      subtitle={place ? `${regionText(place.region)} · ${won(place.feeAmount)}` : undefined}
+      subtitle={place ? regionText(place.region) : undefined}
       actions={actions}
     >
       {place?.archived && (
