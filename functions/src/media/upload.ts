@@ -1,4 +1,4 @@
-import { decode } from 'jpeg-js';
+import sharp from 'sharp';
 import { MAX_PHOTO_BYTES, type Photo } from '@domain/photo';
 import { Refusal } from '@domain/refusal';
 import { emptyRun, MAX_PHOTOS_PER_KIND, obstacle } from '@domain/run';
@@ -12,9 +12,16 @@ import type { Services } from '../services';
 import { newPhoto } from './records';
 import { removePhoto } from './remove';
 
-function isImage(bytes: Buffer): boolean {
+sharp.block({ operation: ['VipsForeignLoad'] });
+sharp.unblock({ operation: ['VipsForeignLoadJpegBuffer'] });
+
+/** Decodes all of it, at a small size, so that a header alone does not pass. */
+async function isJpeg(bytes: Buffer): Promise<boolean> {
   try {
-    return decode(bytes, { useTArray: true, formatAsRGBA: false, maxResolutionInMP: 4 }).width > 0;
+    return (
+      (await sharp(bytes, { limitInputPixels: 50e6 }).resize(8, 8, { fit: 'fill' }).raw().toBuffer()).length >
+      0
+    );
   } catch {
     return false;
   }
@@ -60,7 +67,7 @@ export const uploadPhoto: Handler<'uploadPhoto'> = async (services, caller, { ph
   const { db, clock, media } = services;
   if (Buffer.byteLength(base64, 'base64') > MAX_PHOTO_BYTES) throw new Refusal('photo_too_large');
   const bytes = Buffer.from(base64, 'base64');
-  if (!isImage(bytes)) throw new Refusal('photo_broken');
+  if (!(await isJpeg(bytes))) throw new Refusal('photo_broken');
   const ref = table(db, 'photos').doc(photoId);
 
   // The record comes before the bytes, so that a purge finds whatever an interrupted upload left in the store.
