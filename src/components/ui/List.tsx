@@ -1,6 +1,7 @@
+import { useIsFocused } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type ReactElement, useLayoutEffect, useRef } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import type { Paged } from '@/hooks/useLive';
 import { space } from '@/theme';
 import { Placeholder } from './Loaded';
@@ -14,7 +15,19 @@ interface Props<T> {
 
 const FROM_THE_TOP = { disabled: true };
 
+/** A browser can report a row's size after the row has gone or been reused, and FlashList throws for that. */
+function Cell({ onLayout, ...props }: ViewProps): ReactElement {
+  const latest = useRef<typeof onLayout>(undefined);
+  useLayoutEffect(() => {
+    latest.current = onLayout;
+    return () => (latest.current = undefined);
+  });
+  return <View {...props} onLayout={(event) => latest.current?.(event)} />;
+}
+
 export function List<T extends { id: string }>({ live, header, empty, children }: Props<T>): ReactElement {
+  // In a browser a hidden list has no height, and so is always at its end.
+  const isShown = useIsFocused();
   return (
     <FlashList
       data={live.data}
@@ -26,7 +39,8 @@ export function List<T extends { id: string }>({ live, header, empty, children }
       ListEmptyComponent={
         <View style={styles.item}>{live.data ? empty : <Placeholder error={live.error} />}</View>
       }
-      onEndReached={live.loadMore}
+      CellRendererComponent={Cell}
+      onEndReached={isShown ? live.loadMore : undefined}
       maintainVisibleContentPosition={FROM_THE_TOP}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}

@@ -1,9 +1,12 @@
+import type { Role } from '@domain/account';
 import { cleaningThreadId, latestFor } from '@domain/chat';
 import { type Cleaning, isConfirmed } from '@domain/cleaning';
+import { dayOf } from '@domain/time';
 import { activeThreadsSource, messagesSource, readMarksSource, threadSource } from '@/api/chat';
-import { cleaningSource, managerOpenSource, runSource } from '@/api/cleanings';
+import { cleaningSource, managerOpenSource, runSource, upcomingSource } from '@/api/cleanings';
 import { accessSource, manualSource, placeListSource } from '@/api/places';
-import type { Stop } from '@/config/services';
+import { userSource } from '@/api/users';
+import { services, type Stop } from '@/config/services';
 import { FIRST_PAGE } from '@/hooks/useLive';
 import { forget, type Live, peek, publish, retain, type Source, useLiveStore } from '@/store/live';
 import { loadAll, remove, save } from './storage';
@@ -34,16 +37,22 @@ function restore(source: Source<unknown>, text: string | null | undefined): void
   }
 }
 
-/** Keeps on the phone all that the user's accepted cleanings need, and the chat list, and nothing that they may no longer read. */
-export async function keepForOffline(userId: string): Promise<Stop> {
+/**
+ * Keeps on the phone a host's first page of cleanings, all that a manager's accepted ones need, and the chat list, and
+ * nothing that the user may no longer read. `lastRoles` stand in until the server has answered.
+ */
+export async function keepForOffline(userId: string, lastRoles: Role[]): Promise<Stop> {
   const prefix = keptPrefix(userId);
   const open = managerOpenSource(userId);
   const unused = await loadAll(prefix);
   const held = new Map<string, { release: Stop; saved?: unknown }>();
   let isUpdating = false;
 
+  const homeOf = (role: Role): Source<unknown> =>
+    role === 'host' ? upcomingSource(role, userId, dayOf(services().clock.now()), FIRST_PAGE) : open;
+
   const wanted = (): Source<unknown>[] => [
-    open,
+    ...(peek(userSource(userId)).data?.roles ?? lastRoles).map(homeOf),
     activeThreadsSource(userId, FIRST_PAGE),
     readMarksSource(userId, FIRST_PAGE),
     ...(peek(open).data ?? []).filter(isConfirmed).flatMap((cleaning) => neededFor(cleaning, userId)),

@@ -25,7 +25,10 @@ function showUser(user: User | null): void {
 
 /** Starts all that runs while one account is signed in. */
 async function enter(userId: string, remembered: Member | null): Promise<Stop> {
-  const [stopKeeping] = await Promise.all([keepForOffline(userId), queue.open(queueKey(userId))]);
+  const [stopKeeping] = await Promise.all([
+    keepForOffline(userId, remembered?.user.roles ?? []),
+    queue.open(queueKey(userId)),
+  ]);
   if (remembered) useSession.setState({ stage: 'ready', member: remembered });
 
   resumeCapture(userId).catch((error: unknown) => toast(problemText(error), 'danger'));
