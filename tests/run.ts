@@ -10,6 +10,9 @@ const SUITES = [...VITEST, 'native', 'e2e'];
 // Far from Seoul and with daylight saving, so that any use of the machine's own zone shows.
 const ENV = { TZ: 'America/Los_Angeles' };
 
+// On two cores, Java's optimising compiler costs the Firestore emulator more than it wins back in a test run.
+process.env.JAVA_TOOL_OPTIONS ??= '-XX:TieredStopAtLevel=1 -XX:+UseSerialGC';
+
 supervise(async () => {
   const [name, ...extra] = process.argv.slice(2);
   if (name && !SUITES.includes(name)) throw new Error(`No suite "${name}". There are: ${SUITES.join(', ')}.`);

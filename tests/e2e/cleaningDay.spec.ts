@@ -39,7 +39,7 @@ test('acceptance check 6: finishing builds the report and requests the next clea
   const [host, manager] = [await phone(world.host), await phone(world.manager)];
   await expect(button(host, /^Hongdae Loft.*Sep 7/)).toContainText('Scheduled');
 
-  await tap(manager, /^Hongdae Loft/, 'Begin cleaning');
+  await tap(manager, /^Hongdae Loft.*Today/, 'Begin cleaning');
   await tab(manager, 'Bedroom').click();
   await pickPhoto(manager, 'Add photo', sidewaysPhoto());
   await expectPhoto(manager, 'Before photo', '1200x1600');

@@ -117,7 +117,7 @@ test('an unsent message shows "not sent", survives a restart and a lost reply, a
   await Promise.all([manager.waitForRequest(commits), tap(manager, 'Retry')]);
   await expect(text(manager, 'not sent')).toBeVisible();
 
-  await manager.route(commits, (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  await manager.route(commits, (route) => route.fetch().then(() => route.abort()));
   await expect(text(manager, 'not sent')).toBeHidden();
   await manager.unrouteAll({ behavior: 'wait' });
   await manager.reload();

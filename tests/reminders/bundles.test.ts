@@ -161,7 +161,7 @@ test('a host for whom she has never accepted causes a manager five pushes a day,
 });
 
 test('entries that a very large tick cannot keep in memory are read again, and still make one push a person', async () => {
-  const world = await createWorld();
+  const world = await createWorld('2027-03-01 17:30');
   const cleanings = [await world.accepted('2027-03-02'), await world.accepted('2027-03-02')];
   world.pushes.length = 0;
   world.setTime('2027-03-01 18:00');

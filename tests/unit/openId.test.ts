@@ -4,6 +4,7 @@ import { expect, test, vi } from 'vitest';
 import { createOpenIdSignIn } from '@/features/session/openId';
 import { serve } from '../support/http';
 
+const Platform = vi.hoisted(() => ({ OS: 'ios', select: (choices) => choices.default }));
 const browser = vi.hoisted(() => ({ cancels: false }));
 
 vi.mock('expo-crypto', async () => {
@@ -46,9 +47,9 @@ vi.mock('expo-web-browser', () => ({
     return { type: 'success', url };
   },
 }));
-vi.mock('expo-modules-core', () => ({ Platform: { OS: 'ios' }, CodedError: Error }));
+vi.mock('expo-modules-core', () => ({ Platform, CodedError: Error }));
 vi.mock('expo-application', () => ({}));
-vi.mock('react-native', () => ({ Platform: { OS: 'ios' } }));
+vi.mock('react-native', () => ({ Platform }));
 vi.stubGlobal('__DEV__', false);
 vi.mock('expo-linking', () => ({}));
 vi.mock('expo-constants', () => ({ default: {} }));
