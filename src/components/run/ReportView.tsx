@@ -76,11 +76,13 @@ export function ReportView({ run }: { run: Run }): ReactElement {
           </Row>
         ))}
       </Card>
-      <Card title={t('report.photos')}>
-        {[...groupBy(run.photos, (photo) => photo.zone ?? t('run.wholePlace'))].map(([zone, photos]) => (
-          <ZonePhotos key={zone} zone={zone} photos={photos} />
-        ))}
-      </Card>
+      {run.photos.length > 0 && (
+        <Card title={t('report.photos')}>
+          {[...groupBy(run.photos, (photo) => photo.zone ?? t('run.wholePlace'))].map(([zone, photos]) => (
+            <ZonePhotos key={zone} zone={zone} photos={photos} />
+          ))}
+        </Card>
+      )}
       {run.checklist.length > 0 && (
         <Card title={t('placeTab.checklist')}>
           {[...groupBy(run.checklist, (line) => line.zone)].map(([zone, lines]) => (

@@ -38,7 +38,7 @@ export function Screen({ title, subtitle, actions, children }: Props): ReactElem
               </Text>
             ) : null}
           </Column>
-          {actions}
+          {actions ? <Row gap="none">{actions}</Row> : null}
         </Row>
         <ConnectionBanner inset />
         {children}
