@@ -6,11 +6,25 @@ import { chromiumPath } from './prerequisites';
 
 // What people do in the app, done in a browser: for the tests and the benchmarks.
 
+const UNWANTED_FEATURES = [
+  // The address bar's own pages, which cost a second of CPU for each window.
+  ...['WebUIOmniboxPopup', 'WebUIOmniboxAimPopup'],
+  // This list replaces Playwright's, so it repeats those that use the network or hold back a frame.
+  ...['MediaRouter', 'OptimizationHints', 'NetworkTimeServiceQuerying', 'PreconnectToSearch', 'AimEnabled'],
+  ...[
+    'HttpsUpgrades',
+    'PaintHolding',
+    'DestroyProfileOnBrowserClose',
+    'AvoidUnnecessaryBeforeUnloadCheckSync',
+  ],
+];
+
 export const launchOptions = (): LaunchOptions => ({
   executablePath: chromiumPath(),
   args: [
     '--disable-background-networking',
     '--disable-gpu',
+    `--disable-features=${UNWANTED_FEATURES.join()}`,
     `--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE ${HOST}`,
   ],
 });

@@ -32,7 +32,7 @@ export const runDueJobs = (functions: Functions, from: Instant): Promise<void> =
   });
 
 /** The next moment after `now` at which a schedule, the outbox or an early reminder has something due. */
-export async function nextDeadline(db: Firestore, now: Instant): Promise<Instant> {
+async function nextDeadline(db: Firestore, now: Instant): Promise<Instant> {
   const [[schedule], [entry], early] = await Promise.all([
     readAll(table(db, 'schedules').where('nextCheckAt', '>=', 0).limit(1)),
     readAll(table(db, 'outbox').where('shard', 'in', SHARDS).where('dueAt', '>', now).limit(1)),

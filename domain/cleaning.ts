@@ -10,7 +10,7 @@ export const OPEN = [...NOT_STARTED, 'in_progress'] as const;
 const STATUSES = [...OPEN, 'done', 'cancelled'] as const;
 export type Status = (typeof STATUSES)[number];
 
-export const NEEDS_HOST = ['no_manager', 'declined', 'timed_out', 'day_off'] as const;
+const NEEDS_HOST = ['no_manager', 'declined', 'timed_out', 'day_off'] as const;
 
 const CANCEL_REASONS = ['host', 'stay_gone', 'unlinked', 'archived', 'host_left'] as const;
 export type CancelReason = (typeof CANCEL_REASONS)[number];

@@ -8,7 +8,7 @@ import { type Day, DAY, dayOf, SECOND } from '@domain/time';
 /** No stay lasts longer, or ends further ahead. */
 export const TEN_YEARS = 3650;
 
-export const dayOfTime = (time: ICAL.Time): Day =>
+const dayOfTime = (time: ICAL.Time): Day =>
   time.zone === ICAL.Timezone.utcTimezone && !time.isDate
     ? dayOf(time.toUnixTime() * SECOND)
     : time.toString().slice(0, 10);

@@ -19,7 +19,7 @@ import { type Due, dueOf, loadRound, planLanes, type Round } from './rounds';
 import { settle } from './settle';
 import { overAllowance } from './strangers';
 
-export const LANES_AT_ONCE = 4;
+const LANES_AT_ONCE = 4;
 
 /** Sends each of a person's devices, in its language, the part of a bundle that it lacks. */
 async function sendBundle(

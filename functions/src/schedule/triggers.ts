@@ -10,7 +10,7 @@ import type { Work } from '../services';
 import { changeSchedule } from './changeSchedule';
 
 /** Brings each place's schedule up to date. A fault at one holds up no other. */
-export async function refreshPlaces(
+async function refreshPlaces(
   work: Work,
   places: Iterable<{ id: string }> | AsyncIterable<{ id: string }>,
   actorId?: string,
