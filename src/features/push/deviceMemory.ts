@@ -14,7 +14,7 @@ interface DeviceMemory {
 /** What belongs to the phone and not to an account, and so outlives a sign-out. */
 export const deviceMemory = create<DeviceMemory>()(
   persist((): DeviceMemory => ({ token: null, leaving: null, taps: [] }), {
-    name: 'danjang/device',
+    name: 'danjang-phone',
     storage: createJSONStorage(() => AsyncStorage),
     skipHydration: true,
   }),
