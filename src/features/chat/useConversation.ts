@@ -14,10 +14,7 @@ export interface Line extends Message {
 /** The user's messages to a thread that the server has yet to get, oldest first. */
 export function useUnsentLines(threadId: string): Line[] {
   const { user } = useMember();
-  return itemsOf(
-    useQueue(({ items }) => items),
-    'message',
-  )
+  return useQueue(({ items }) => itemsOf(items, 'message'))
     .filter((queued) => queued.threadId === threadId)
     .map((queued) => ({
       ...queued.draft,

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 import { postMessage } from '@/api/chat';
 import { recordRun, runSource } from '@/api/cleanings';
 import { markSeen } from '@/api/notices';
@@ -31,4 +32,5 @@ export const queue = new Queue({
 
 export const queueKey = (userId: string): string => storageKey(`${userId}/queue`);
 
-export const useQueue = <T>(select: (state: QueueState) => T): T => useStore(queue.store, select);
+/** Select no more than is shown: screens under the run stay mounted, and would draw again at every tick. */
+export const useQueue = <T>(select: (state: QueueState) => T): T => useStore(queue.store, useShallow(select));

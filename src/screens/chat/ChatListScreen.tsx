@@ -28,10 +28,7 @@ function previewText(thread: Thread, userId: string): string {
 /** Leads to each room in which a message was refused, which the user may no longer be in. */
 function RefusedMessages(): ReactElement {
   const navigation = useNavigation();
-  const refused = itemsOf(
-    useQueue(({ items }) => items),
-    'message',
-  ).filter(({ refusal }) => refusal);
+  const refused = useQueue(({ items }) => itemsOf(items, 'message')).filter(({ refusal }) => refusal);
   return (
     <Inset>
       {[...groupBy(refused, ({ threadId }) => threadId)].map(([threadId, [{ draft }]]) => (

@@ -37,8 +37,10 @@ export function ManagerHomeScreen(): ReactElement {
   const second = useLive(offeredSource('secondId', user.id)).data ?? [];
   const expected = useLive(offeredSource('expectedId', user.id)).data ?? [];
   const now = useNow();
-  const unsentFinishes = useQueue((queue) => queue.items).flatMap((item) =>
-    item.type === 'step' && item.step.action.type === 'finish' ? item.cleaningId : [],
+  const unsentFinishes = useQueue(({ items }) =>
+    items.flatMap((item) =>
+      item.type === 'step' && item.step.action.type === 'finish' ? item.cleaningId : [],
+    ),
   );
   const next = open
     .filter(
