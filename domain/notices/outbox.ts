@@ -12,7 +12,7 @@ export const NOTICE_LIFETIME_DAYS = 90;
  * Firestore takes 500 writes a second to an index whose values come in order, as times do. So a notice's
  * times are indexed only behind one of these, which one `in` filter can cover.
  */
-export const SHARDS = Array.from({ length: 30 }, (_, shard) => shard);
+export const SHARDS = Array.from({ length: 8 }, (_, shard) => shard);
 
 export const shardOf = (id: string): number =>
   [...id].reduce((sum, letter) => (sum * 31 + letter.charCodeAt(0)) % 7919, 0) % SHARDS.length;
