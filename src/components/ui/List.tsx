@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import { type ReactElement, useLayoutEffect, useRef } from 'react';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import type { ReactElement } from 'react';
+import { type LayoutChangeEvent, StyleSheet, View, type ViewProps } from 'react-native';
 import type { Paged } from '@/hooks/useLive';
 import { space } from '@/theme';
 import { Placeholder } from './Loaded';
@@ -15,14 +15,16 @@ interface Props<T> {
 
 const FROM_THE_TOP = { disabled: true };
 
-/** A browser can report a row's size after the row has gone or been reused, and FlashList throws for that. */
+/** A row can be measured after its item has left the list. FlashList throws for that, though the size no longer matters. */
 function Cell({ onLayout, ...props }: ViewProps): ReactElement {
-  const latest = useRef<typeof onLayout>(undefined);
-  useLayoutEffect(() => {
-    latest.current = onLayout;
-    return () => (latest.current = undefined);
-  });
-  return <View {...props} onLayout={(event) => latest.current?.(event)} />;
+  function measured(event: LayoutChangeEvent): void {
+    try {
+      onLayout?.(event);
+    } catch (error) {
+      if (!String(error).includes('index out of bounds')) throw error;
+    }
+  }
+  return <View {...props} onLayout={measured} />;
 }
 
 export function List<T extends { id: string }>({ live, header, empty, children }: Props<T>): ReactElement {
