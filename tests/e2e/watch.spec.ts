@@ -1,7 +1,6 @@
 import { expect } from '@playwright/test';
 import { timeOf } from '@domain/time';
 import { addPerson, answer, startRun } from '../../dev/actors';
-import { urlOf } from '../../dev/addresses';
 import { answerTo, button, card, field, tap, text } from '../../dev/browser';
 import { confirm, test, todaysCleaning } from './fixtures';
 
@@ -14,7 +13,7 @@ async function setUp(world) {
       language: 'en',
     });
   const toldTo = async ({ id }) =>
-    (await (await fetch(`${urlOf('standIns')}/pushes`)).json())
+    (await world.pushesTo({ id }))
       .filter(({ token }) => token === `phone-${id}`)
       .map(({ at, title }) => `${timeOf(at)} ${title}`);
   return { place: await world.addPlace(), toldTo };
